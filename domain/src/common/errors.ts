@@ -1,0 +1,38 @@
+import type {AccountErrorCode} from '../accounts/schemas';
+import type {MatchErrorCode} from '../matches';
+
+export type CommonErrorCode =
+  | 'malformed_request'
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'not_found'
+  | 'payload_too_large'
+  | 'invalid_input'
+  | 'rate_limited'
+  | 'internal_error'
+  | 'service_unavailable';
+
+export type ErrorCode = CommonErrorCode | AccountErrorCode | MatchErrorCode;
+
+export interface ErrorDetails {
+  /** Technical messages by field path, such as `sets.1`. */
+  fieldErrors?: Record<string, string>;
+  duplicateMatchId?: string;
+}
+
+export interface ErrorResponse {
+  error: ErrorDetails & {code: ErrorCode; message: string};
+}
+
+/** A failed request as a client sees it. `status` is null when the API did not answer. */
+export interface RequestError extends ErrorDetails {
+  status: number | null;
+  code: ErrorCode | 'network' | 'timeout';
+}
+
+/** A breached rule. The server answers 422 with it, and the app translates its code. */
+export interface RuleViolation<Code extends ErrorCode = ErrorCode> {
+  code: Code;
+  field: string;
+  message: string;
+}

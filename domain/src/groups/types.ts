@@ -1,0 +1,46 @@
+import type {Player, RegisteredPlayer} from '../common/types';
+
+export const PERMISSIONS = ['manage_members', 'manage_courts', 'manage_barrage'] as const;
+
+export type Permission = (typeof PERMISSIONS)[number];
+export type Role = 'admin' | 'member';
+export type MembershipStatus = 'pending' | 'active' | 'rejected' | 'removed';
+
+export interface MemberAccess {
+  role: Role;
+  permissions: Permission[];
+}
+
+export interface BookingRules {
+  maxBookingMinutes: number;
+  maxActiveBookings: number;
+  cancelCutoffHours: number;
+  maxAdvanceDays: number | null;
+}
+
+export interface GroupSettings extends BookingRules {
+  name: string;
+  city: string;
+  timeZone: string;
+  visibility: 'public' | 'private';
+  requireConfirmation: boolean;
+}
+
+/** A group with the caller's membership in it. */
+export interface Group extends GroupSettings, MemberAccess {
+  id: string;
+  memberCount: number;
+  membershipStatus: MembershipStatus;
+}
+
+export interface Member extends RegisteredPlayer, MemberAccess {
+  joinedAt: string;
+}
+
+/** Someone whom the caller can add to a match: a member of a shared group, or an earlier guest. */
+export interface SelectablePlayer extends Player {
+  /** The groups in which both are active members; empty for a guest. */
+  groupIds: string[];
+  /** Matches played with or against the caller. */
+  matchCount: number;
+}

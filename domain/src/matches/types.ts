@@ -1,0 +1,41 @@
+import type {Page, Player} from '../common/types';
+import type {ScoreErrorCode, Side} from '../score';
+import type {MatchInput} from './schemas';
+
+export type MatchStatus = 'pending' | 'confirmed' | 'disputed';
+
+export type MatchErrorCode =
+  | ScoreErrorCode
+  | 'player_count_invalid'
+  | 'player_repeated'
+  | 'author_not_playing'
+  | 'played_on_in_future'
+  | 'not_group_member'
+  | 'player_not_member'
+  | 'possible_duplicate'
+  | 'match_id_taken'
+  | 'match_deleted'
+  | 'stale_version';
+
+/** A registered player who was deleted, or has left the match's group, has no photo and no level. */
+export interface MatchPlayer extends Player {
+  side: Side;
+}
+
+export interface Match extends Omit<MatchInput, 'players'> {
+  id: string;
+  version: number;
+  /** Increases with each match that the server receives; orders the matches of one date. */
+  arrivalOrder: number;
+  createdBy: string;
+  groupName: string | null;
+  status: MatchStatus;
+  wasEverDisputed: boolean;
+  winnerSide: Side;
+  players: MatchPlayer[];
+}
+
+export interface MatchPage extends Page<Match> {
+  /** Null after the first page. */
+  totalCount: number | null;
+}

@@ -1,0 +1,4 @@
+export * from './format';
+export * from './matchScore';
+export * from './setScore';
+export * from './types';
