@@ -1,0 +1,44 @@
+import type {Credentials, Session} from '@tramline/domain';
+import type {Context} from '../context';
+import {isConstraintViolation} from '../database/errors';
+import {HttpError} from '../http/errors';
+import {insertProfile} from '../profiles/queries';
+import {clearAttempts, recordAttempt, type AttemptPolicy} from './attemptService';
+import {findAccountByEmail, insertAccount} from './queries';
+import {hashPassword, verifyPassword} from './secrets';
+import {startSession} from './sessionService';
+
+const SIGN_IN_POLICY: AttemptPolicy = {
+  kind: 'sign_in',
+  limits: [{maxCount: 10, windowMinutes: 15}],
+};
+
+export async function signUp(
+  {database, clock}: Context,
+  {email, password}: Credentials,
+): Promise<Session> {
+  const passwordHash = await hashPassword(password);
+  try {
+    return await database.runTransaction(async transaction => {
+      const profileId = await insertProfile(transaction, clock.getNow());
+      await insertAccount(transaction, {profileId, email, passwordHash});
+      return startSession(transaction, profileId, clock.getNow());
+    });
+  } catch (error) {
+    if (isConstraintViolation(error, 'accounts_email_unique')) {
+      throw new HttpError(409, 'email_taken', 'email already has an account');
+    }
+    throw error;
+  }
+}
+
+export async function signIn(context: Context, {email, password}: Credentials): Promise<Session> {
+  // The attempt is recorded before the password is checked, so that parallel guesses count too.
+  await recordAttempt(context, SIGN_IN_POLICY, email);
+  const account = await findAccountByEmail(context.database, email);
+  if (!account || !(await verifyPassword(account.passwordHash, password))) {
+    throw new HttpError(401, 'invalid_credentials', 'email and password match no account');
+  }
+  await clearAttempts(context.database, SIGN_IN_POLICY, email);
+  return startSession(context.database, account.profileId, context.clock.getNow());
+}

@@ -1,0 +1,15 @@
+import type {Logger} from 'pino';
+import type {Database} from './database/database';
+
+export interface Clock {
+  getNow(): Date;
+}
+
+/** The dependencies that every service receives. */
+export interface Context {
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+}
+
+export const systemClock: Clock = {getNow: () => new Date()};

@@ -1,0 +1,23 @@
+import {pino} from 'pino';
+import {parseConfig} from './config';
+import {systemClock} from './context';
+import {createDatabase} from './database/database';
+import {applyMigrations} from './database/migrate';
+import {startServer} from './server';
+
+async function main(): Promise<void> {
+  const config = parseConfig(process.env);
+  const logger = pino();
+  await applyMigrations(config.DATABASE_URL);
+
+  const database = createDatabase(config.DATABASE_URL, logger);
+  const server = await startServer({database, clock: systemClock, logger}, config);
+  process.once('SIGTERM', server.stop);
+  process.once('SIGINT', server.stop);
+  logger.info(`listening on ${config.HOST}:${server.port}`);
+}
+
+main().catch((error: NodeJS.ErrnoException) => {
+  console.error(`The API did not start: ${error.message || error.code}`);
+  process.exit(1);
+});

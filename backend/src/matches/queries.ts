@@ -1,0 +1,47 @@
+import type {Match} from '@tramline/domain';
+import type {Queryable} from '../database/database';
+import {DISPLAY_NAME_SQL} from '../profiles/playerSql';
+
+// A player who was deleted, or has left the match's group, shows as a name only.
+const PLAYERS_SQL = `
+  SELECT json_agg(json_build_object(
+    'side', side,
+    'profileId', profiles.id,
+    'displayName', coalesce(guest_name, ${DISPLAY_NAME_SQL}),
+    'photoKey', CASE WHEN is_visible THEN profiles.photo_key END,
+    'level', CASE WHEN is_visible THEN profiles.level END
+  ) ORDER BY player_index)
+  FROM match_players
+  LEFT JOIN profiles ON profiles.id = match_players.profile_id
+  LEFT JOIN memberships
+    ON memberships.group_id = matches.group_id AND memberships.profile_id = profiles.id
+  CROSS JOIN LATERAL (
+    SELECT profiles.deleted_at IS NULL AND (matches.group_id IS NULL OR memberships.status = 'active')
+  ) AS visibility (is_visible)
+  WHERE match_id = matches.id`;
+
+/** The columns of a `Match`, for a query that selects from `matches`. */
+export const MATCH_COLUMNS_SQL = `
+  matches.id, matches.version, matches.arrival_order AS "arrivalOrder",
+  matches.created_by AS "createdBy", matches.group_id AS "groupId",
+  (SELECT name FROM groups WHERE groups.id = matches.group_id) AS "groupName",
+  matches.fixture_id AS "fixtureId", matches.format, matches.scoring,
+  matches.played_on AS "playedOn", matches.sets, matches.retired_side AS "retiredSide",
+  matches.winner_side AS "winnerSide", matches.status,
+  matches.was_ever_disputed AS "wasEverDisputed", (${PLAYERS_SQL}) AS players`;
+
+export async function findMatchById(
+  database: Queryable,
+  matchId: string,
+): Promise<Match | undefined> {
+  const [match] = await database.query<Match>(
+    `SELECT ${MATCH_COLUMNS_SQL} FROM matches WHERE id = $1`,
+    [matchId],
+  );
+  return match;
+}
+
+export async function isMatchDeleted(database: Queryable, matchId: string): Promise<boolean> {
+  const rows = await database.query('SELECT id FROM deleted_matches WHERE id = $1', [matchId]);
+  return rows.length > 0;
+}

@@ -1,0 +1,26 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+import {createApp} from './app';
+import type {HttpConfig} from './config';
+import type {Context} from './context';
+import {startJobs} from './jobs';
+
+export interface RunningServer {
+  port: number;
+  /** Finishes the requests and jobs in flight, then closes the database. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(context: Context, config: HttpConfig): Promise<RunningServer> {
+  const server = createApp(context, config).listen(config.PORT, config.HOST);
+  await once(server, 'listening');
+  const stopJobs = startJobs(context);
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      await Promise.all([once(server.close(), 'close'), stopJobs()]);
+      await context.database.close();
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import {spawn, type ChildProcess} from 'node:child_process';
+import path from 'node:path';
+import {LOOPBACK_HTTP_CONFIG} from './context';
+
+export interface ProductionApi {
+  url: string;
+  process: ChildProcess;
+}
+
+const DEFAULT_SETTINGS = {
+  ...LOOPBACK_HTTP_CONFIG,
+  SMTP_URL: 'smtp://127.0.0.1:2525',
+  MAIL_FROM: 'Tramline <no-reply@example.com>',
+};
+
+/** Runs the production entry point in a child process, on a free loopback port. */
+export function spawnProductionApi(settings: Record<string, string>): Promise<ProductionApi> {
+  const entries = Object.entries({...DEFAULT_SETTINGS, ...settings}).map(([name, value]) => [
+    name,
+    String(value),
+  ]);
+  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    cwd: path.join(__dirname, '../backend'),
+    env: {...process.env, ...Object.fromEntries(entries)},
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+
+  return new Promise((resolve, reject) => {
+    child.once('exit', code => reject(new Error(`API process exited with code ${code}`)));
+    child.stdout.on('data', (output: Buffer) => {
+      const address = output.toString().match(/listening on ([\d.:]+)/)?.[1];
+      if (address) {
+        resolve({url: `http://${address}`, process: child});
+      }
+    });
+  });
+}

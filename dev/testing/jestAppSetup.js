@@ -1,0 +1,13 @@
+/* global jest */
+require('react-native-reanimated').setUpTests();
+// Scenes wait for a real backend, which shares the processor with the other test workers.
+require('@testing-library/react-native').configure({asyncUtilTimeout: 20_000});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
