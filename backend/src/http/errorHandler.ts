@@ -3,18 +3,7 @@ import type {ErrorRequestHandler} from 'express';
 import type {Logger} from 'pino';
 import {ZodError} from 'zod';
 import {isDatabaseUnavailable} from '../database/errors';
-import {createViolationError, HttpError} from './errors';
-
-const MAX_REPORTED_ISSUES = 20;
-
-function convertZodError(error: ZodError): HttpError {
-  return createViolationError(
-    error.issues.slice(0, MAX_REPORTED_ISSUES).map(issue => {
-      const field = issue.path.join('.') || 'body';
-      return {code: 'invalid_input', field, message: `${field}: ${issue.message}`};
-    }),
-  );
-}
+import {convertZodError, HttpError} from './errors';
 
 function convertToHttpError(error: Error & {status?: number}): HttpError {
   if (error instanceof HttpError) {

@@ -1,4 +1,7 @@
 import type {ErrorCode, ErrorDetails, RuleViolation} from '@tramline/domain';
+import type {ZodError} from 'zod';
+
+const MAX_REPORTED_ISSUES = 20;
 
 export class HttpError extends Error {
   constructor(
@@ -26,4 +29,13 @@ export function assertNoViolations(violations: RuleViolation[]): void {
   if (violations.length > 0) {
     throw createViolationError(violations);
   }
+}
+
+export function convertZodError(error: ZodError): HttpError {
+  return createViolationError(
+    error.issues.slice(0, MAX_REPORTED_ISSUES).map(issue => {
+      const field = issue.path.join('.') || 'body';
+      return {code: 'invalid_input', field, message: `${field}: ${issue.message}`};
+    }),
+  );
 }

@@ -1,6 +1,6 @@
 import {
-  dateSchema,
   findProfileSide,
+  matchOrderKeySchema,
   type Match,
   type MatchListQuery,
   type MatchOrderKey,
@@ -9,7 +9,6 @@ import {
   type PageQuery,
   type SelectablePlayer,
 } from '@tramline/domain';
-import {z} from 'zod';
 import type {Context} from '../context';
 import {requireMembership} from '../groups/accessService';
 import type {MembershipKey} from '../groups/queries';
@@ -18,8 +17,6 @@ import {buildPage, parseCursor} from '../http/pagination';
 import {requireMatch, type MatchCaller} from './accessService';
 import {countHistory, findGroupMatches, findHistory} from './historyQueries';
 import {findPlayerKeysByName, findSelectablePlayers} from './playerQueries';
-
-const orderKeySchema = z.object({playedOn: dateSchema, arrivalOrder: z.int()});
 
 function getOrderKey({playedOn, arrivalOrder}: Match): MatchOrderKey {
   return {playedOn, arrivalOrder};
@@ -45,7 +42,7 @@ export async function listMatches(
   profileId: string,
   {cursor, limit, search, ...filters}: MatchListQuery,
 ): Promise<MatchPage> {
-  const before = parseCursor(cursor, orderKeySchema);
+  const before = parseCursor(cursor, matchOrderKeySchema);
   const playerKeys = search ? await findPlayerKeysByName(database, profileId, search) : undefined;
   const selection = {...filters, profileId, playerKeys};
   const [rows, totalCount] = await Promise.all([
@@ -61,7 +58,7 @@ export async function listGroupMatches(
   {cursor, limit}: PageQuery,
 ): Promise<Page<Match>> {
   await requireMembership(database, caller);
-  const range = {before: parseCursor(cursor, orderKeySchema), rowCount: limit + 1};
+  const range = {before: parseCursor(cursor, matchOrderKeySchema), rowCount: limit + 1};
   return buildPage(await findGroupMatches(database, caller.groupId, range), limit, getOrderKey);
 }
 

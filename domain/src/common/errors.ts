@@ -27,7 +27,16 @@ export interface ErrorResponse {
 /** A failed request as a client sees it. `status` is null when the API did not answer. */
 export interface RequestError extends ErrorDetails {
   status: number | null;
-  code: ErrorCode | 'network' | 'timeout';
+  code: ErrorCode | 'network' | 'timeout' | 'storage';
+}
+
+/** Whether the resource is gone or forbidden, so that a retry cannot help. */
+export function isAccessError({status}: RequestError): boolean {
+  return status === 403 || status === 404 || status === 410;
+}
+
+export function isRetryableError({status}: RequestError): boolean {
+  return status === null || status === 401 || status === 429 || status >= 500;
 }
 
 /** A breached rule. The server answers 422 with it, and the app translates its code. */

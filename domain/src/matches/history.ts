@@ -1,9 +1,8 @@
 import {includesName} from '../common/names';
 import {findProfileSide, getPlayerKey, listOpponents} from './players';
-import {NO_GROUP, type MatchFilters} from './schemas';
+import {NO_GROUP, type MatchFilters, type MatchResult} from './schemas';
 import type {Match} from './types';
 
-export type MatchResult = 'win' | 'loss';
 export type MatchOrderKey = Pick<Match, 'playedOn' | 'arrivalOrder'>;
 
 export function compareNewestFirst(first: MatchOrderKey, second: MatchOrderKey): number {

@@ -17,6 +17,14 @@ export function getPlayerInputKey(player: MatchPlayerInput): string {
     : getPlayerKey({profileId: null, displayName: player.guestName});
 }
 
+/** Drops the fields that `player` carries from another match or list. */
+export function createMatchPlayer(
+  side: Side,
+  {profileId, displayName, photoKey, level}: Player,
+): MatchPlayer {
+  return {side, profileId, displayName, photoKey, level};
+}
+
 export function getSidePlayers<Item extends {side: Side}>(players: Item[], side: Side): Item[] {
   return players.filter(player => player.side === side);
 }
@@ -29,6 +37,10 @@ export function findProfileSide(match: Pick<Match, 'players'>, profileId: string
 export function listOpponents(match: Pick<Match, 'players'>, profileId: string): MatchPlayer[] {
   const side = findProfileSide(match, profileId);
   return match.players.filter(player => player.side !== side);
+}
+
+export function isAuthorOpponent(match: Match, profileId: string): boolean {
+  return listOpponents(match, match.createdBy).some(player => player.profileId === profileId);
 }
 
 export function listProfileIds(players: (MatchPlayer | MatchPlayerInput)[]): string[] {

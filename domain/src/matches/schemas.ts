@@ -10,6 +10,7 @@ import {
 import {MAX_TIEBREAK_POINTS, SCORINGS, SIDES} from '../score';
 
 export const MATCH_FORMATS = ['singles', 'doubles'] as const;
+export const MATCH_RESULTS = ['win', 'loss'] as const;
 /** The `groupId` filter that selects matches without a group. */
 export const NO_GROUP = 'none';
 
@@ -62,15 +63,19 @@ export const updateMatchSchema = matchInputSchema.extend({version: versionSchema
 export const matchFiltersSchema = z.object({
   format: z.enum(MATCH_FORMATS).optional(),
   groupId: z.union([idSchema, z.literal(NO_GROUP)]).optional(),
-  result: z.enum(['win', 'loss']).optional(),
+  result: z.enum(MATCH_RESULTS).optional(),
   search: searchSchema.optional(),
   /** A key from `getPlayerKey`. */
   opponentKey: createTextSchema(1, 800).optional(),
 });
 
+/** A match's position in match order, which is also the cursor of a list of matches. */
+export const matchOrderKeySchema = z.object({playedOn: dateSchema, arrivalOrder: z.int()});
+
 export const matchListQuerySchema = matchFiltersSchema.extend(pageQuerySchema.shape);
 
 export type MatchFormat = (typeof MATCH_FORMATS)[number];
+export type MatchResult = (typeof MATCH_RESULTS)[number];
 export type MatchInput = z.infer<typeof matchInputSchema>;
 export type CreateMatchRequest = z.infer<typeof createMatchSchema>;
 export type UpdateMatchRequest = z.infer<typeof updateMatchSchema>;

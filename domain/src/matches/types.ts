@@ -35,6 +35,11 @@ export interface Match extends Omit<MatchInput, 'players'> {
   players: MatchPlayer[];
 }
 
+/** A match as the app shows it. `syncStatus` is absent when the server has this version. */
+export interface DisplayedMatch extends Match {
+  syncStatus?: 'waiting' | 'rejected';
+}
+
 export interface MatchPage extends Page<Match> {
   /** Null after the first page. */
   totalCount: number | null;

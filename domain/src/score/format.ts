@@ -18,3 +18,15 @@ export function formatScore(
 ): string {
   return sets.map((set, index) => formatSet(set, getSetKind(scoring, index), firstSide)).join(', ');
 }
+
+/** Returns what a scoreboard cell shows: games with raised tiebreak points, or a match tiebreak's points. */
+export function getSetDisplay(
+  set: SetScore,
+  kind: SetKind,
+  side: Side,
+): {value: number; superscript: number | null} {
+  const points = getTiebreakPoints(set, side);
+  return kind === 'matchTiebreak'
+    ? {value: points ?? 0, superscript: null}
+    : {value: getGames(set, side), superscript: points};
+}
