@@ -1,4 +1,4 @@
-/* global jest */
+/* global beforeEach, jest */
 require('react-native-reanimated').setUpTests();
 // Scenes wait for a real backend, which shares the processor with the other test workers.
 require('@testing-library/react-native').configure({asyncUtilTimeout: 20_000});
@@ -11,3 +11,8 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+
+// The backend also answers between a test's steps, where no act() can wrap the update.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});

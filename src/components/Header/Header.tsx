@@ -1,0 +1,55 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {translate} from '@/i18n';
+import {IconButton} from '../IconButton/IconButton';
+import {Row} from '../Layout/Layout';
+import {Text} from '../Text/Text';
+import {styles} from './styles';
+
+interface TabHeaderProps extends PropsWithChildren {
+  title: string;
+}
+
+interface HeaderProps extends TabHeaderProps {
+  onBack: () => void;
+  /** A form closes with a cross; a browsing screen goes back with a chevron. */
+  isForm?: boolean;
+}
+
+export function HeaderBar({children}: PropsWithChildren): ReactNode {
+  return (
+    <Row gap="md" style={styles.bar}>
+      {children}
+    </Row>
+  );
+}
+
+/** The header of a tab's first screen. Its children are the actions. */
+export function TabHeader({title, children}: TabHeaderProps): ReactNode {
+  return (
+    <HeaderBar>
+      <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </HeaderBar>
+  );
+}
+
+/** The header of a pushed screen. Its children are the actions. */
+export function Header({title, onBack, isForm, children}: HeaderProps): ReactNode {
+  return (
+    <HeaderBar>
+      <IconButton
+        icon={isForm ? X : ChevronLeft}
+        label={translate(isForm ? 'common.close' : 'common.back')}
+        onPress={onBack}
+      />
+      <Text role="heading" variant="heading" numberOfLines={1} isCentered style={styles.title}>
+        {title}
+      </Text>
+      <Row style={styles.actions}>{children}</Row>
+    </HeaderBar>
+  );
+}

@@ -1,0 +1,76 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import type {DisplayedMatch} from '@tramline/domain';
+import {useEffect, useMemo, useRef, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {formatMonth} from '@/i18n/dates';
+import {MatchCard} from '../MatchCard/MatchCard';
+import {ListContent} from '../Screen/ListContent';
+import {Text} from '../Text/Text';
+import {styles} from './styles';
+
+/** A string is a month header, `YYYY-MM`. */
+type MatchListRow = DisplayedMatch | string;
+
+interface MatchListProps {
+  matches: DisplayedMatch[];
+  ownProfileId: string;
+  /** The list returns to its first row when this value changes. */
+  scrollResetKey?: string;
+  emptyState: ReactElement;
+  footer: ReactElement | null;
+  onPressMatch: (matchId: string) => void;
+  onEndReached: () => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+function insertMonthHeaders(matches: DisplayedMatch[]): MatchListRow[] {
+  return matches.flatMap((match, index) => {
+    const month = match.playedOn.slice(0, 'YYYY-MM'.length);
+    return matches[index - 1]?.playedOn.startsWith(month) ? [match] : [month, match];
+  });
+}
+
+export function MatchList({
+  matches,
+  ownProfileId,
+  scrollResetKey,
+  emptyState,
+  footer,
+  onPressMatch,
+  onEndReached,
+  onRefresh,
+}: MatchListProps): ReactNode {
+  const listRef = useRef<FlashListRef<MatchListRow>>(null);
+  const rows = useMemo(() => insertMonthHeaders(matches), [matches]);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [scrollResetKey]);
+
+  function renderRow({item}: {item: MatchListRow}): ReactElement {
+    return typeof item === 'string' ? (
+      <Text role="heading" variant="overline" color="textMuted" style={styles.month}>
+        {formatMonth(item)}
+      </Text>
+    ) : (
+      <View style={styles.match}>
+        <MatchCard match={item} ownProfileId={ownProfileId} onPress={onPressMatch} />
+      </View>
+    );
+  }
+
+  return (
+    <ListContent
+      ref={listRef}
+      testID="match-list"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={row => (typeof row === 'string' ? row : row.id)}
+      getItemType={row => typeof row}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
+      onRefresh={onRefresh}
+    />
+  );
+}

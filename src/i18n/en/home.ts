@@ -1,0 +1,11 @@
+export const home = {
+  greeting: 'Hi, %{name}',
+  lastMatches: 'Last matches',
+  joinGroup: 'Join or create a group',
+  joinGroupHint: 'Rankings, barrage and court booking',
+  needsAttention: {
+    one: '1 match needs attention',
+    other: '%{count} matches need attention',
+  },
+  needsAttentionHint: 'Kept on this phone until you decide',
+};

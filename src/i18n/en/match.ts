@@ -1,0 +1,75 @@
+export const match = {
+  formatLabel: 'Format',
+  format: {
+    singles: 'Singles',
+    doubles: 'Doubles',
+  },
+  scoring: {
+    bo3: 'Best of 3',
+    bo3_mtb: 'Match tiebreak',
+    bo5: 'Best of 5',
+    pro8: 'Pro set',
+  },
+  result: {
+    win: 'Win',
+    loss: 'Loss',
+  },
+  resultLetter: {
+    win: 'W',
+    loss: 'L',
+  },
+  status: {
+    confirmed: 'Confirmed',
+    pending: 'Pending',
+    toConfirm: 'To confirm',
+    disputed: 'Disputed',
+    waitingToSync: 'Waiting to sync',
+    needsAttention: 'Needs attention',
+  },
+  group: 'Group',
+  players: 'Players',
+  guest: 'Guest',
+  formerMember: 'Former member',
+  level: 'Level %{level}',
+  barrage: 'Barrage',
+  friendly: 'Friendly',
+  retired: 'Retired',
+  byRetirement: 'by retirement',
+  sideRetired: {
+    one: '%{names} retired',
+    other: '%{names} retired',
+  },
+  nameSeparator: ' and ',
+  beat: {
+    one: '%{names} beat %{opponents} %{score}',
+    other: '%{names} beat %{opponents} %{score}',
+  },
+  lostTo: {
+    one: '%{names} lost to %{opponents} %{score}',
+    other: '%{names} lost to %{opponents} %{score}',
+  },
+  keptOnPhone: "Not synced yet. It's kept on this phone.",
+};
+
+export const matchErrors = {
+  invalid_set_games: 'One of the sets has an impossible score.',
+  set_unfinished: "One of the sets isn't finished.",
+  extra_set: 'There is a set after the match was decided.',
+  match_unfinished: 'Nobody has won enough sets yet.',
+  retirement_after_match_end: 'The sets already decide this match, so nobody retired.',
+  tiebreak_points_missing: 'A tiebreak is missing its points.',
+  tiebreak_points_invalid: 'A tiebreak has an impossible score.',
+  tiebreak_points_unexpected: 'A set without a tiebreak has tiebreak points.',
+  tiebreak_winner_mismatch: 'The winner of a set must also win its tiebreak.',
+  player_count_invalid: 'A player is missing.',
+  player_repeated: 'The same player appears twice.',
+  author_not_playing: 'You can only log matches that you played.',
+  played_on_in_future: 'The date is in the future. Choose the day you played.',
+  not_group_member: "You're no longer in this group. Choose another group, or none.",
+  player_not_member:
+    'A player is no longer in your group. Choose no group, or add them as a guest.',
+  possible_duplicate: 'Another player already logged this result. Is it the same match?',
+  match_id_taken: "This match couldn't be stored. Discard it and log it again.",
+  match_deleted: 'This match was deleted.',
+  stale_version: 'This match was changed in the meantime. Check the score and try again.',
+};

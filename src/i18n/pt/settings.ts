@@ -1,0 +1,6 @@
+import type * as en from '../en/settings';
+
+export const settings: typeof en.settings = {
+  title: 'Ajustes',
+  signOut: 'Sair',
+};

@@ -1,0 +1,92 @@
+import {
+  satisfiesFilters,
+  type DisplayedMatch,
+  type Match,
+  type MatchFilters,
+} from '@tramline/domain';
+import {useMemo} from 'react';
+import {useGetMatchHistoryInfiniteQuery} from '@/data/endpoints/matches';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useIsOnline,
+  useOfflineData,
+  useProfile,
+} from '@/data/hooks';
+import {mergeQueue} from '@/data/match-queue/mergeQueue';
+import {selectOwnEntries} from '@/data/match-queue/selectors';
+import {syncMatchQueue} from '@/data/match-queue/syncMatchQueue';
+import {translate, translateError} from '@/i18n';
+import {useQueryState, type QueryState} from './useQueryState';
+
+export interface MatchHistory {
+  matches: DisplayedMatch[];
+  /** Null while only part of the history is on the phone and the server has not counted it. */
+  totalCount: number | null;
+  isComplete: boolean;
+}
+
+export interface MatchHistoryState extends QueryState<MatchHistory> {
+  /** Why the next page is not loading. */
+  pageMessage: string | undefined;
+  loadNextPage: () => void;
+  retryPage: () => void;
+}
+
+/** The user's matches from the server, or else from the phone, with the queue applied. */
+export function useMatchHistory(filters: MatchFilters): MatchHistoryState {
+  const dispatch = useAppDispatch();
+  const profileId = useProfile().id;
+  const isOnline = useIsOnline();
+  const entries = useAppSelector(selectOwnEntries);
+  const recentMatches = useOfflineData('getRecentMatches');
+  const query = useGetMatchHistoryInfiniteQuery(filters);
+  const pages = query.currentData?.pages;
+
+  const history = useMemo((): MatchHistory | undefined => {
+    const isListed = (match: Match): boolean => satisfiesFilters(match, filters, profileId);
+    const cached = {
+      items: recentMatches?.items.filter(isListed) ?? [],
+      isComplete: recentMatches?.isComplete ?? false,
+    };
+    const fetched = pages && {
+      items: pages.flatMap(page => page.items),
+      isComplete: !pages[pages.length - 1]?.nextCursor,
+    };
+    const source =
+      fetched && (isOnline || fetched.items.length >= cached.items.length) ? fetched : cached;
+
+    const {matches, countChange} = mergeQueue(source, entries, isListed);
+    if (source.isComplete) {
+      return {matches, totalCount: matches.length, isComplete: true};
+    }
+    const serverCount = pages?.[0]?.totalCount;
+    const isKnown = matches.length > 0 || pages !== undefined || !isOnline;
+    return isKnown
+      ? {matches, totalCount: serverCount ? serverCount + countChange : null, isComplete: false}
+      : undefined;
+  }, [pages, recentMatches, entries, filters, profileId, isOnline]);
+
+  // The list's footer reports a failed later page, so no toast is needed for it.
+  const state = useQueryState({
+    ...query,
+    currentData: history,
+    error: query.isFetchNextPageError ? undefined : query.error,
+  });
+  const onlineMessage = query.isError
+    ? translateError(state.error ?? {code: 'network'})
+    : undefined;
+
+  return {
+    ...state,
+    pageMessage: isOnline ? onlineMessage : translate('history.endOfCache'),
+    loadNextPage() {
+      if (query.hasNextPage && !query.isError) {
+        query.fetchNextPage();
+      }
+    },
+    retryPage: () => (pages ? query.fetchNextPage() : query.refetch()),
+    refresh: () =>
+      Promise.all([dispatch(syncMatchQueue()), query.refetch({refetchCachedPages: false})]),
+  };
+}

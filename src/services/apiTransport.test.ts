@@ -1,0 +1,37 @@
+import {createHttpTransport, REQUEST_TIMEOUT_MS} from './apiTransport';
+
+const transport = createHttpTransport('https://api.example.com');
+const fetchMock = jest.spyOn(global, 'fetch');
+
+it.each([200, 403, 502])(
+  'reports an HTML page with status %i as a network failure',
+  async status => {
+    fetchMock.mockResolvedValue(new Response('<html>Sign in to the Wi-Fi</html>', {status}));
+
+    const result = await transport.sendRequest({method: 'POST', path: '/matches'});
+
+    expect(result).toEqual({error: {status: null, code: 'network'}});
+  },
+);
+
+it('aborts a request at the timeout', async () => {
+  jest.useFakeTimers();
+  fetchMock.mockImplementation(
+    (_url, {signal}) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  );
+
+  const result = transport.sendRequest({path: '/me'});
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+
+  expect(await result).toEqual({error: {status: null, code: 'timeout'}});
+});
+
+it('encodes query values and omits absent ones', async () => {
+  fetchMock.mockResolvedValue(new Response(null, {status: 204}));
+
+  await transport.sendRequest({path: '/matches', query: {search: 'Zoë & Co', cursor: null}});
+
+  expect(fetchMock.mock.lastCall[0]).toBe(
+    'https://api.example.com/matches?search=Zo%C3%AB%20%26%20Co',
+  );
+});
