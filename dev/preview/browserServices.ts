@@ -1,0 +1,30 @@
+import type {Services} from '@/services';
+import {createHttpTransport} from '@/services/apiTransport';
+import type {Connectivity} from '@/services/connectivity';
+import type {KeyValueStorage} from '@/services/keyValueStorage';
+import {createStorageTokenStore} from '../stand-ins/storageTokenStore';
+
+const storage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+const connectivity: Connectivity = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const reportState = (): void => listener(navigator.onLine);
+    window.addEventListener('online', reportState, {signal: controller.signal});
+    window.addEventListener('offline', reportState, {signal: controller.signal});
+    reportState();
+    return () => controller.abort();
+  },
+};
+
+export const browserServices: Services = {
+  transport: createHttpTransport('/api'),
+  connectivity,
+  storage,
+  tokenStore: createStorageTokenStore(storage),
+  sharing: {shareText: text => navigator.clipboard.writeText(text)},
+};

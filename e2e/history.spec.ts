@@ -1,0 +1,80 @@
+import {expect, test} from '@playwright/test';
+import {buildPlayers, createTestMatch, parseSets} from '../dev/testing/matchFixtures';
+import {createTestUser} from '../dev/testing/testUser';
+import {failRequests, getButton, signIn, tapButton, tapOption, tapTab} from './support/app';
+import {getMatchCards, logGuestMatch} from './support/matches';
+
+/** Opens a history of 150 matches. The newest is against "Guest 150"; the even ones are wins. */
+async function openLongHistory(page) {
+  const user = await createTestUser();
+  for (let number = 1; number <= 150; number++) {
+    const sets = parseSets(number % 2 === 0 ? '6-4 6-3' : '4-6 3-6');
+    await createTestMatch(user, {players: buildPlayers(user, `Guest ${number}`), sets});
+  }
+  await signIn(page, user);
+  await tapTab(page, 'Matches');
+}
+
+function getCard(page, guestNumber) {
+  return getButton(page, new RegExp(`Guest ${guestNumber} `));
+}
+
+function scrollUntilVisible(page, locator) {
+  return expect(async () => {
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 500);
+    await expect(locator).toBeInViewport({ratio: 1, timeout: 200});
+  }).toPass({intervals: [0]});
+}
+
+test('scrolling to the oldest match keeps at most 40 rows mounted', async ({page}) => {
+  await openLongHistory(page);
+
+  await scrollUntilVisible(page, getCard(page, 1));
+
+  expect(await getMatchCards(page).count()).toBeLessThanOrEqual(40);
+});
+
+test('Back from a match keeps the filter and the scroll position', async ({page}) => {
+  await openLongHistory(page);
+  await tapButton(page, 'Wins');
+  await scrollUntilVisible(page, getCard(page, 2));
+
+  await getCard(page, 2).click();
+  await tapButton(page, 'Back');
+
+  await expect(getCard(page, 2)).toBeInViewport();
+  await expect(getCard(page, 3)).toHaveCount(0);
+});
+
+test('a changed filter shows its count, then its first row', async ({page}) => {
+  await openLongHistory(page);
+  await scrollUntilVisible(page, getCard(page, 1));
+
+  await tapButton(page, 'Filter matches');
+  await tapOption(page, 'Losses');
+  await tapButton(page, 'Show 75 matches');
+
+  await expect(getCard(page, 149)).toBeInViewport();
+});
+
+test('a new match returns the list to its first row', async ({page}) => {
+  await openLongHistory(page);
+  await scrollUntilVisible(page, getCard(page, 1));
+
+  await logGuestMatch(page, 'Guest 151', '6–0', '6–0');
+  await tapButton(page, 'Back');
+
+  await expect(getCard(page, 151)).toBeInViewport();
+});
+
+test('a failed page offers Retry in place', async ({page}) => {
+  await openLongHistory(page);
+  await failRequests(page, /cursor=/);
+  await scrollUntilVisible(page, getButton(page, 'Retry'));
+  await page.unrouteAll();
+
+  await tapButton(page, 'Retry');
+
+  await expect(getCard(page, 130)).toBeVisible();
+});
