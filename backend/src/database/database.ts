@@ -1,3 +1,4 @@
+import {hash} from 'node:crypto';
 import pg from 'pg';
 import type {Logger} from 'pino';
 
@@ -21,7 +22,13 @@ export interface Database extends Queryable {
 }
 
 function createQueryable(connection: pg.Pool | pg.PoolClient): Queryable {
-  return {query: async (sql, values) => (await connection.query(sql, values)).rows};
+  return {
+    async query(text, values) {
+      // A named statement is planned once for each connection, so `text` must hold no values.
+      const result = await connection.query({name: hash('sha1', text), text, values});
+      return result.rows;
+    },
+  };
 }
 
 function createPool(connectionString: string, size: number, logger: Logger): pg.Pool {
@@ -29,6 +36,8 @@ function createPool(connectionString: string, size: number, logger: Logger): pg.
     connectionString,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling takes longer than any of the API's queries.
+    options: '-c jit=off',
   });
   // An `error` event without a listener ends the process. Clients in use emit it themselves.
   const logError = (error: Error): void =>

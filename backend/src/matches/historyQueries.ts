@@ -32,7 +32,8 @@ function buildHistoryCondition(selection: HistorySelection, values: unknown[]): 
     conditions.push(`${bindValue(opponentKey)} IN (opponent1_key, opponent2_key)`);
   }
   if (playerKeys) {
-    const anyKey = `ANY (${bindValue(playerKeys)})`;
+    // PostgreSQL hashes a subquery, but searches an array parameter linearly for each row.
+    const anyKey = `ANY (SELECT unnest(${bindValue(playerKeys)}::text[]))`;
     conditions.push(
       `(opponent1_key = ${anyKey} OR opponent2_key = ${anyKey} OR partner_key = ${anyKey})`,
     );

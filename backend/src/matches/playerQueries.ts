@@ -13,8 +13,9 @@ export async function findPlayerKeysByName(
   const rows = await database.query<{key: string}>(
     `SELECT key
      FROM (
-       SELECT DISTINCT unnest(ARRAY[partner_key, opponent1_key, opponent2_key]) AS key
+       SELECT DISTINCT coalesce(partner_key, opponent1_key, opponent2_key) AS key
        FROM match_players WHERE profile_id = $1
+       GROUP BY GROUPING SETS (partner_key, opponent1_key, opponent2_key)
      ) other_players
      WHERE 0 < strpos(
        CASE WHEN starts_with(key, 'guest:') THEN substr(key, length('guest:') + 1)
