@@ -2,6 +2,7 @@ import {pino} from 'pino';
 import {DEFAULT_HTTP_CONFIG, type HttpConfig} from '../backend/src/config';
 import {systemClock, type Context} from '../backend/src/context';
 import {createDatabase} from '../backend/src/database/database';
+import {disabledPushSender} from '../backend/src/notifications/pushSender';
 
 /** A free loopback port, with rate limits that tests and benchmarks do not reach. */
 export const LOOPBACK_HTTP_CONFIG: HttpConfig = {
@@ -14,5 +15,10 @@ export const LOOPBACK_HTTP_CONFIG: HttpConfig = {
 
 export function createDevContext(databaseUrl: string): Context {
   const logger = pino({level: 'error'});
-  return {database: createDatabase(databaseUrl, logger), clock: systemClock, logger};
+  return {
+    database: createDatabase(databaseUrl, logger),
+    clock: systemClock,
+    logger,
+    pushSender: disabledPushSender,
+  };
 }

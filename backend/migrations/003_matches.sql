@@ -17,10 +17,12 @@ CREATE TABLE matches (
   was_ever_disputed boolean NOT NULL DEFAULT false,
   -- SHA-256 of computeDuplicateKey(input)
   duplicate_hash bytea NOT NULL,
-  -- When the server received the current version.
-  edited_at timestamptz NOT NULL
+  dispute_reason text,
+  -- Null once the current version has been confirmed by a player or the job, or disputed.
+  review_ends_at timestamptz
 );
 CREATE INDEX matches_by_group ON matches (group_id, played_on, arrival_order);
+CREATE INDEX matches_pending ON matches (review_ends_at) WHERE status = 'pending';
 CREATE INDEX matches_by_duplicate_hash ON matches USING hash (duplicate_hash);
 
 CREATE TABLE match_players (
@@ -38,6 +40,9 @@ CREATE TABLE match_players (
   format text NOT NULL,
   group_id uuid,
   is_winner boolean NOT NULL,
+  is_confirmed boolean NOT NULL,
+  has_guest boolean NOT NULL,
+  set_difference smallint NOT NULL,
   partner_key text COLLATE "C",
   opponent1_key text COLLATE "C" NOT NULL,
   opponent2_key text COLLATE "C",
@@ -48,6 +53,7 @@ CREATE TABLE match_players (
 CREATE INDEX match_players_history ON match_players (profile_id, played_on, arrival_order)
   INCLUDE (match_id, is_winner, group_id, format, partner_key, opponent1_key, opponent2_key)
   WHERE profile_id IS NOT NULL;
+CREATE INDEX match_players_unconfirmed ON match_players (profile_id) WHERE NOT is_confirmed;
 
 -- Keeps a delayed post from restoring a match that its author has deleted.
 CREATE TABLE deleted_matches (

@@ -9,7 +9,9 @@ import {createErrorHandler} from './http/errorHandler';
 import {createNotFoundError} from './http/errors';
 import {createRateLimit} from './http/rateLimits';
 import {createRequestLogger} from './http/requestLogger';
+import {createConfirmationRouter} from './matches/confirmationRoutes';
 import {createMatchRouter} from './matches/routes';
+import {createNotificationRouter} from './notifications/routes';
 import {createProfileRouter} from './profiles/routes';
 
 export function createApp(context: Context, config: HttpConfig): Express {
@@ -37,6 +39,8 @@ export function createApp(context: Context, config: HttpConfig): Express {
   app.use(createRateLimit(config.RATE_LIMIT_PER_MINUTE, getProfileId));
   app.use(createProfileRouter(context));
   app.use(createMatchRouter(context));
+  app.use(createConfirmationRouter(context));
+  app.use(createNotificationRouter(context));
   app.use(createGroupRouter(context));
 
   app.use(request => {

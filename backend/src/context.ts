@@ -1,5 +1,6 @@
 import type {Logger} from 'pino';
 import type {Database} from './database/database';
+import type {PushSender} from './notifications/pushSender';
 
 export interface Clock {
   getNow(): Date;
@@ -10,6 +11,7 @@ export interface Context {
   database: Database;
   clock: Clock;
   logger: Logger;
+  pushSender: PushSender;
 }
 
 export const systemClock: Clock = {getNow: () => new Date()};

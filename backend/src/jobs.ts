@@ -1,29 +1,43 @@
+import {setTimeout} from 'node:timers/promises';
 import {purgeExpiredAttempts} from './auth/attemptService';
 import {purgeExpiredSessions} from './auth/sessionService';
 import type {Context} from './context';
+import {confirmOverdueMatches} from './matches/confirmationService';
+import {deliverDuePushes} from './notifications/pushService';
 
-const JOB_INTERVAL_MS = 60_000;
+interface Job {
+  task: (context: Context) => Promise<void>;
+  intervalMs: number;
+}
 
 /** Each job is idempotent, because every API instance runs all of them. */
-const JOBS: ((context: Context) => Promise<void>)[] = [purgeExpiredSessions, purgeExpiredAttempts];
+const JOBS: Job[] = [
+  {task: confirmOverdueMatches, intervalMs: 60_000},
+  {task: deliverDuePushes, intervalMs: 5_000},
+  {task: purgeExpiredSessions, intervalMs: 60_000},
+  {task: purgeExpiredAttempts, intervalMs: 60_000},
+];
 
-async function runJobs(context: Context): Promise<void> {
-  for (const job of JOBS) {
-    await job(context).catch((error: Error) =>
-      context.logger.error({stack: error.stack}, `job ${job.name} failed`),
+async function repeatJob(
+  context: Context,
+  {task, intervalMs}: Job,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    await task(context).catch((error: Error) =>
+      context.logger.error({stack: error.stack}, `job ${task.name} failed`),
     );
+    // The timer rejects only when it is aborted, which ends the loop.
+    await setTimeout(intervalMs, null, {signal}).catch(() => {});
   }
 }
 
-/** Runs the jobs now and each minute. The returned function stops them after the current run. */
-export function startJobs(context: Context): () => Promise<void> {
-  let currentRun = runJobs(context);
-  const timer = setInterval(() => {
-    currentRun = currentRun.then(() => runJobs(context));
-  }, JOB_INTERVAL_MS);
-
+/** Runs each job now and at its interval. The returned function stops them after the current run. */
+export function startJobs(context: Context): () => Promise<unknown> {
+  const controller = new AbortController();
+  const loops = JOBS.map(job => repeatJob(context, job, controller.signal));
   return () => {
-    clearInterval(timer);
-    return currentRun;
+    controller.abort();
+    return Promise.all(loops);
   };
 }

@@ -3,6 +3,7 @@ import {parseConfig} from './config';
 import {systemClock} from './context';
 import {createDatabase} from './database/database';
 import {applyMigrations} from './database/migrate';
+import {disabledPushSender} from './notifications/pushSender';
 import {startServer} from './server';
 
 async function main(): Promise<void> {
@@ -11,7 +12,10 @@ async function main(): Promise<void> {
   await applyMigrations(config.DATABASE_URL);
 
   const database = createDatabase(config.DATABASE_URL, logger);
-  const server = await startServer({database, clock: systemClock, logger}, config);
+  const server = await startServer(
+    {database, clock: systemClock, logger, pushSender: disabledPushSender},
+    config,
+  );
   process.once('SIGTERM', server.stop);
   process.once('SIGINT', server.stop);
   logger.info(`listening on ${config.HOST}:${server.port}`);

@@ -1,25 +1,12 @@
 import {describeContract} from '../testing/describeContract';
-import {createTestGroup} from '../testing/groupFixtures';
 import {
   buildMatchRequest,
   buildPlayers,
-  createTestMatch,
+  createPendingMatch,
   parseSets,
 } from '../testing/matchFixtures';
 
 describeContract(server => {
-  async function createPostedMatch() {
-    const author = await server.createUser();
-    const opponent = await server.createUser({displayName: 'Tom Berg'});
-    const group = await createTestGroup(author, [opponent]);
-    const request = buildMatchRequest(author, {
-      groupId: group.id,
-      players: buildPlayers(author, opponent),
-    });
-    const match = await createTestMatch(author, request);
-    return {author, opponent, request, match, path: `/matches/${match.id}`};
-  }
-
   describe('POST /matches', () => {
     it.each([
       ['6-4 7-6(7-5)', null, 1],
@@ -66,11 +53,11 @@ describeContract(server => {
     });
 
     it('leaves a match between members pending', async () => {
-      expect((await createPostedMatch()).match.status).toBe('pending');
+      expect((await createPendingMatch(server)).match.status).toBe('pending');
     });
 
     it("answers the author's repeat with the stored match, unchanged", async () => {
-      const {author, request, match} = await createPostedMatch();
+      const {author, request, match} = await createPendingMatch(server);
 
       const response = await author.post('/matches', {...request, sets: parseSets('6-0 6-0')});
 
@@ -78,7 +65,7 @@ describeContract(server => {
     });
 
     it("returns 409 for another author's id", async () => {
-      const {opponent, request} = await createPostedMatch();
+      const {opponent, request} = await createPendingMatch(server);
 
       expect(await opponent.post('/matches', request)).toMatchObject({
         status: 409,
@@ -87,7 +74,7 @@ describeContract(server => {
     });
 
     it('returns 403 for a group that the author is not in', async () => {
-      const {request} = await createPostedMatch();
+      const {request} = await createPendingMatch(server);
       const nonMember = await server.createUser();
 
       const response = await nonMember.post(
@@ -110,7 +97,7 @@ describeContract(server => {
     });
 
     it('reports the same result, entered from the other side, as a possible duplicate', async () => {
-      const {author, opponent, match} = await createPostedMatch();
+      const {author, opponent, match} = await createPendingMatch(server);
       const request = buildMatchRequest(opponent, {
         players: buildPlayers(opponent, author),
         sets: parseSets('4-6 3-6'),
@@ -122,7 +109,7 @@ describeContract(server => {
     });
 
     it('stores a possible duplicate with allowDuplicate', async () => {
-      const {opponent, request} = await createPostedMatch();
+      const {opponent, request} = await createPendingMatch(server);
 
       const response = await opponent.post('/matches', {
         ...request,
@@ -141,7 +128,7 @@ describeContract(server => {
       ['another score under the applied version', 3, '0-6 0-6', 409],
       ['a lower version', 2, '6-1 6-1', 409],
     ])('answers %s', async (_title, version, score, expectedStatus) => {
-      const {author, request, path} = await createPostedMatch();
+      const {author, request, path} = await createPendingMatch(server);
       await author.put(path, {...request, version: 3, sets: parseSets('6-1 6-1')});
 
       const response = await author.put(path, {...request, version, sets: parseSets(score)});
@@ -150,7 +137,7 @@ describeContract(server => {
     });
 
     it('computes the winner again', async () => {
-      const {author, request, path} = await createPostedMatch();
+      const {author, request, path} = await createPendingMatch(server);
 
       await author.put(path, {...request, version: 2, sets: parseSets('4-6 3-6')});
 
@@ -159,13 +146,13 @@ describeContract(server => {
   });
 
   it.each(['PUT', 'DELETE'])("returns 403 for an opponent's %s", async method => {
-    const {opponent, request, path} = await createPostedMatch();
+    const {opponent, request, path} = await createPendingMatch(server);
 
     expect((await opponent.sendRequest(method, path, {...request, version: 2})).status).toBe(403);
   });
 
   it('returns 403 when a non-member reads a match', async () => {
-    const {path} = await createPostedMatch();
+    const {path} = await createPendingMatch(server);
 
     expect((await (await server.createUser()).get(path)).status).toBe(403);
   });
@@ -178,7 +165,7 @@ describeContract(server => {
     });
 
     it('keeps the match deleted after a late retry of its post', async () => {
-      const {author, request, path} = await createPostedMatch();
+      const {author, request, path} = await createPendingMatch(server);
       await author.delete(path);
 
       const response = await author.post('/matches', request);

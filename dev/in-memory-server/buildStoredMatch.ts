@@ -1,5 +1,6 @@
 import {
   computeEntryStatus,
+  computeReviewEnd,
   computeWinnerSide,
   listPlayersToVerify,
   validateMatchInput,
@@ -57,6 +58,8 @@ export function buildStoredMatch(
       previousMatch?.arrivalOrder ?? state.matches.size + state.deletedMatchIds.size + 1,
     groupName: group?.name ?? null,
     status: computeEntryStatus(input, {authorId: identity.createdBy, group, wasEverDisputed}),
+    reviewEndsAt: computeReviewEnd(new Date()),
+    disputeReason: null,
     wasEverDisputed,
     winnerSide: computeWinnerSide(input)!,
     players: input.players.map(player =>

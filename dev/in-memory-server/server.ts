@@ -1,6 +1,7 @@
 import {ZodError} from 'zod';
 import {convertZodError, createNotFoundError, HttpError} from '../../backend/src/http/errors';
 import {createAccountRoutes, requireSession} from './accountRoutes';
+import {createConfirmationRoutes} from './confirmationRoutes';
 import {createGroupRoutes} from './groupRoutes';
 import {createMatchRoutes} from './matchRoutes';
 import type {RouteRequest, RouteResponse, Routes, ServerState} from './types';
@@ -44,6 +45,7 @@ export function createInMemoryServer(): InMemoryServer {
     ...createAccountRoutes(state),
     ...createGroupRoutes(state),
     ...createMatchRoutes(state),
+    ...createConfirmationRoutes(state),
   };
   return {
     state,

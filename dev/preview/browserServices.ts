@@ -2,6 +2,7 @@ import type {Services} from '@/services';
 import {createHttpTransport} from '@/services/apiTransport';
 import type {Connectivity} from '@/services/connectivity';
 import type {KeyValueStorage} from '@/services/keyValueStorage';
+import {createFakePushService} from '../stand-ins/fakePushService';
 import {createStorageTokenStore} from '../stand-ins/storageTokenStore';
 
 const storage: KeyValueStorage = {
@@ -26,5 +27,6 @@ export const browserServices: Services = {
   connectivity,
   storage,
   tokenStore: createStorageTokenStore(storage),
+  push: createFakePushService(),
   sharing: {shareText: text => navigator.clipboard.writeText(text)},
 };

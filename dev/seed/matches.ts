@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {createMatchSchema, type Match, type MatchInput, type Scoring} from '@tramline/domain';
 import type {Context} from '../../backend/src/context';
+import {confirmMatch} from '../../backend/src/matches/confirmationService';
 import {createMatch} from '../../backend/src/matches/service';
 import type {SeedGroup} from './groups';
 import type {SeedPlayer} from './players';
@@ -40,6 +41,17 @@ export async function seedMatch(
   return match;
 }
 
+/** Like `seedMatch`, and the last of `players` confirms the result. */
+export async function seedConfirmedMatch(
+  context: Context,
+  random: Random,
+  players: SeedPlayer[],
+  overrides: Partial<MatchInput>,
+): Promise<Match> {
+  const match = await seedMatch(context, random, players, overrides);
+  return confirmMatch(context, {matchId: match.id, profileId: players.at(-1)!.id}, match);
+}
+
 function seedGuestMatch(context: Context, random: Random, author: SeedPlayer): Promise<Match> {
   const players: MatchInput['players'] = [
     {side: 1, profileId: author.id},
@@ -61,9 +73,13 @@ export async function seedMatchHistory(
     const group = isSunday ? doublesGroup : club;
     const requiredPlayers = daysAgo % ADMIN_MATCH_INTERVAL_DAYS === 3 ? [club.admin] : [];
     const players = pickDistinctItems(random, group.members, isSunday ? 4 : 2, requiredPlayers);
-    await seedMatch(dayContext, random, players, {groupId: group.id});
+    await seedConfirmedMatch(dayContext, random, players, {groupId: group.id});
     if (daysAgo % GUEST_MATCH_INTERVAL_DAYS === 9) {
       await seedGuestMatch(dayContext, random, club.admin);
     }
   }
+  // Leaves the test login a result to confirm.
+  await seedMatch(rewindContext(context, 1), random, [club.members[1]!, club.admin], {
+    groupId: club.id,
+  });
 }

@@ -1,6 +1,7 @@
 import type {Context} from '../../backend/src/context';
 import {seedGroup} from './groups';
 import {seedMatchHistory} from './matches';
+import {markOldNotificationsRead} from './notifications';
 import {seedPlayers} from './players';
 import {rewindContext} from './time';
 
@@ -15,4 +16,5 @@ export async function seedDatabase(context: Context): Promise<void> {
     doublesPlayers,
   );
   await seedMatchHistory(context, club, doublesGroup);
+  await markOldNotificationsRead(context, players);
 }

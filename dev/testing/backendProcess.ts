@@ -13,7 +13,10 @@ import {seedDatabase} from '../seed/seedDatabase';
 
 const databasePrefix = `tramline_test_${crypto.randomUUID().slice(0, 8)}`;
 
+let server;
+
 async function dropDatabasesAndExit(exitCode: number) {
+  await server?.stop();
   const {rows} = await runMaintenanceQuery(
     'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
     [databasePrefix],
@@ -33,8 +36,8 @@ async function main() {
   if (process.argv.includes('--seed')) {
     await seedDatabase(context);
   }
-  const {port} = await startServer(context, LOOPBACK_HTTP_CONFIG);
-  process.send({apiUrl: `http://127.0.0.1:${port}`, databasePrefix});
+  server = await startServer(context, LOOPBACK_HTTP_CONFIG);
+  process.send({apiUrl: `http://127.0.0.1:${server.port}`, databasePrefix});
 }
 
 process.once('disconnect', () => dropDatabasesAndExit(0));

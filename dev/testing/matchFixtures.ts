@@ -1,6 +1,7 @@
 import {buildMatchInput} from '../../domain/src/testing/builders';
 import {requireSuccess} from './apiClient';
-import type {TestUser} from './testUser';
+import {createTestGroup} from './groupFixtures';
+import {createTestUser, type TestUser} from './testUser';
 
 export * from '../../domain/src/testing/builders';
 
@@ -18,4 +19,21 @@ export function buildMatchRequest(author: Pick<TestUser, 'id'>, overrides = {}) 
 
 export function createTestMatch(author: TestUser, overrides = {}) {
   return requireSuccess(author.post('/matches', buildMatchRequest(author, overrides)));
+}
+
+export function confirmTestMatch(opponent: TestUser, {id, version}) {
+  return requireSuccess(opponent.post(`/matches/${id}/confirm`, {version}));
+}
+
+/** Ana Ribeiro, the admin of a new group, logs a 6–4, 6–3 win against its member Tom Berg. */
+export async function createPendingMatch(server = {createUser: createTestUser}) {
+  const author = await server.createUser();
+  const opponent = await server.createUser({displayName: 'Tom Berg'});
+  const group = await createTestGroup(author, [opponent]);
+  const request = buildMatchRequest(author, {
+    groupId: group.id,
+    players: buildPlayers(author, opponent),
+  });
+  const match = await createTestMatch(author, request);
+  return {author, opponent, group, request, match, path: `/matches/${match.id}`};
 }

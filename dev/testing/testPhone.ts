@@ -2,6 +2,7 @@ import {api} from '@/data/api';
 import {subscribeToDeviceEvents} from '@/data/deviceEvents';
 import {loadStore} from '@/data/store';
 import {createHttpTransport, NETWORK_FAILURE} from '@/services/apiTransport';
+import {createFakePushService} from '../stand-ins/fakePushService';
 import {createManualConnectivity} from '../stand-ins/manualConnectivity';
 import {createMemoryStorage} from '../stand-ins/memoryStorage';
 import {createStorageTokenStore} from '../stand-ins/storageTokenStore';
@@ -16,6 +17,7 @@ export function createTestPhone(
     connectivity: createManualConnectivity(),
     storage: createMemoryStorage(),
     tokenStore: createStorageTokenStore(createMemoryStorage()),
+    push: createFakePushService(),
     sharing: {shareText: jest.fn()},
     /** A test replaces this to lose, delay or answer requests. */
     interceptRequest: (_request, forwardRequest) => forwardRequest(),
@@ -33,7 +35,7 @@ export function createTestPhone(
 export async function launchStore(phone: TestPhone) {
   const services = {...phone, storage: {...phone.storage}, transport: {...phone.transport}};
   const store = await loadStore(services);
-  const unsubscribe = subscribeToDeviceEvents(store, phone.connectivity);
+  const unsubscribe = subscribeToDeviceEvents(store, phone);
   return {
     ...store,
     kill() {

@@ -1,6 +1,7 @@
+import {once} from 'node:events';
 import type {ProfilePatch} from '@tramline/domain';
 import moment from 'moment';
-import {startServer, type RunningServer} from '../../backend/src/server';
+import {createApp} from '../../backend/src/app';
 import {createDevContext, LOOPBACK_HTTP_CONFIG} from '../context';
 import {buildDatabaseUrl, createDatabaseIfMissing} from '../database';
 import {createTestClient} from './apiClient';
@@ -22,27 +23,31 @@ function createTestClock() {
   };
 }
 
-/** Serves the real API for one test file, on a database of its own and a manual clock. */
+/** Serves the real API for one test file, with its own database, a manual clock and no jobs. */
 export function setUpTestServer(configOverrides = {}) {
   const prefix = process.env.TRAMLINE_DATABASE_PREFIX;
   const databaseName = `${prefix}_${crypto.randomUUID().slice(0, 8)}`;
   const databaseUrl = buildDatabaseUrl(databaseName);
   const context = {...createDevContext(databaseUrl), clock: createTestClock()};
-  let runningServer: RunningServer;
+  let listener;
 
   beforeAll(async () => {
     await createDatabaseIfMissing(databaseName, `${prefix}_template`);
-    runningServer = await startServer(context, {...LOOPBACK_HTTP_CONFIG, ...configOverrides});
+    listener = createApp(context, {...LOOPBACK_HTTP_CONFIG, ...configOverrides}).listen(
+      0,
+      '127.0.0.1',
+    );
+    await once(listener, 'listening');
   });
   beforeEach(() => context.clock.setNow(START_TIME));
-  afterAll(() => runningServer.stop());
+  afterAll(() => once(listener.close(), 'close').then(context.database.close));
 
   return {
     ...context,
     context,
     databaseUrl,
     get url() {
-      return `http://127.0.0.1:${runningServer.port}`;
+      return `http://127.0.0.1:${listener.address().port}`;
     },
     get client() {
       return createTestClient(this.url);

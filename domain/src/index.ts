@@ -5,4 +5,5 @@ export * from './common/schemas';
 export * from './common/types';
 export * from './groups';
 export * from './matches';
+export * from './notifications';
 export * from './score';

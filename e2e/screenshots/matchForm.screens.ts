@@ -43,8 +43,8 @@ test('invalid doubles, then a retirement', async ({page}) => {
   await pickMember(page, translate('matchForm.positions.partner.add'), 'Leo');
   await pickMember(page, translate('matchForm.positions.opponent.add'), 'Tom');
   await pickScores(page, '6–3');
-  await getField(page, 'Set 2, your games').fill('6');
-  await getField(page, "Set 2, opponent's games").fill('5');
+  await getField(page, translate('matchForm.box.games.own', {set: 2})).fill('6');
+  await getField(page, translate('matchForm.box.games.opponent', {set: 2})).fill('5');
   await tapButton(page, translate('matchForm.save'));
   await captureScreen(page, 'match-form-invalid');
   await pickMember(page, translate('matchForm.positions.secondOpponent.add'), 'Iris');

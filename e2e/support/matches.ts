@@ -3,7 +3,7 @@ import {getButton, getField, matchPrefix, tapButton} from './app';
 import {translate} from './translate';
 
 export function getMatchCards(page: Page) {
-  return getButton(page, / (beat|lost to) /);
+  return getButton(page, / (beat|lost to|vence(u|ram)|perde(u|ram) para) .* · /);
 }
 
 export async function addGuest(page: Page, slotLabel: string, name: string) {

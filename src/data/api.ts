@@ -3,6 +3,17 @@ import type {Page, RequestError} from '@tramline/domain';
 import type {ApiRequest} from '@/services/apiTransport';
 import type {ApiClient} from './session/apiClient';
 
+export const ALL_TAGS = [
+  'Profile',
+  'Match',
+  'Group',
+  'Season',
+  'Court',
+  'Reservation',
+  'Notification',
+  'UnreadCount',
+] as const;
+
 const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (request, {extra}) => {
   const {apiClient} = extra as {apiClient: ApiClient};
   const result = await apiClient.sendRequest(request);
@@ -15,7 +26,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (request
  */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Profile', 'Match', 'Group'],
+  tagTypes: ALL_TAGS,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

@@ -1,10 +1,14 @@
 import {setupListeners} from '@reduxjs/toolkit/query';
 import {AppState} from 'react-native';
-import type {Connectivity} from '@/services/connectivity';
+import type {Services} from '@/services';
+import {api} from './api';
 import type {AppStore} from './store';
 
-/** Reports foreground and connectivity changes to the store. Returns the unsubscribe function. */
-export function subscribeToDeviceEvents(store: AppStore, connectivity: Connectivity): () => void {
+/** Reports foreground changes, connectivity changes and pushes. Returns the unsubscribe function. */
+export function subscribeToDeviceEvents(
+  store: AppStore,
+  {connectivity, push}: Services,
+): () => void {
   return setupListeners(store.dispatch, (dispatch, {onFocus, onFocusLost, onOnline, onOffline}) => {
     const appStateSubscription = AppState.addEventListener('change', state =>
       dispatch(state === 'active' ? onFocus() : onFocusLost()),
@@ -15,7 +19,11 @@ export function subscribeToDeviceEvents(store: AppStore, connectivity: Connectiv
         dispatch(isOnline ? onOnline() : onOffline());
       }
     });
+    const unsubscribeFromPush = push.onMessage(() =>
+      dispatch(api.util.invalidateTags(['UnreadCount'])),
+    );
     return () => {
+      unsubscribeFromPush();
       appStateSubscription.remove();
       unsubscribeFromConnectivity();
     };

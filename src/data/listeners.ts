@@ -1,10 +1,11 @@
 import {createListenerMiddleware, isAnyOf, type Middleware} from '@reduxjs/toolkit';
 import {getPhoneLanguage, setLanguage} from '@/i18n';
-import {api} from './api';
+import {ALL_TAGS, api} from './api';
 import {syncInterrupted} from './match-queue/matchQueueSlice';
 import {syncMatchQueue} from './match-queue/syncMatchQueue';
 import {selectWaitingEntries} from './match-queue/selectors';
 import {subscribeToOfflineQueries} from './offlineCache';
+import {registerForPush} from './registerForPush';
 import {sessionStarted} from './session/sessionSlice';
 import type {AppDispatch, RootState} from './store';
 
@@ -17,6 +18,21 @@ export function createListeners(): Middleware {
   startListening({
     actionCreator: sessionStarted,
     effect: (_action, {dispatch}) => dispatch(subscribeToOfflineQueries()),
+  });
+
+  startListening({
+    actionCreator: sessionStarted,
+    effect: (_action, {dispatch}) => dispatch(registerForPush()),
+  });
+
+  // A new notification means that someone else has changed data that is on the screen.
+  startListening({
+    predicate: (_action, {offlineCache}, {offlineCache: previousCache}) =>
+      (offlineCache.getUnreadCount?.unreadCount ?? 0) >
+      (previousCache.getUnreadCount?.unreadCount ?? Infinity),
+    effect(_action, {dispatch}) {
+      dispatch(api.util.invalidateTags([...ALL_TAGS]));
+    },
   });
 
   startListening({

@@ -1,6 +1,8 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {confirmationApi} from './endpoints/confirmation';
 import {groupsApi} from './endpoints/groups';
 import {matchesApi} from './endpoints/matches';
+import {notificationsApi} from './endpoints/notifications';
 import {profileApi} from './endpoints/profile';
 import {sessionEnded} from './session/sessionSlice';
 import type {AppThunk} from './store';
@@ -11,6 +13,8 @@ const OFFLINE_ENDPOINTS = {
   getGroups: groupsApi.endpoints.getGroups,
   getSelectablePlayers: matchesApi.endpoints.getSelectablePlayers,
   getRecentMatches: matchesApi.endpoints.getRecentMatches,
+  getMatchesToConfirm: confirmationApi.endpoints.getMatchesToConfirm,
+  getUnreadCount: notificationsApi.endpoints.getUnreadCount,
 };
 
 type OfflineEndpoints = typeof OFFLINE_ENDPOINTS;

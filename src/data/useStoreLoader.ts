@@ -29,7 +29,7 @@ export function useStoreLoader(services: Services): StoreLoader {
     if (!store) {
       return undefined;
     }
-    const unsubscribe = subscribeToDeviceEvents(store, services.connectivity);
+    const unsubscribe = subscribeToDeviceEvents(store, services);
     return () => {
       // Android can unmount the app and keep its JavaScript running; the reset stops all timers.
       unsubscribe();

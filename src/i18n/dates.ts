@@ -38,3 +38,13 @@ export function formatFullDate(date: string): string {
 export function formatMonth(date: string): string {
   return moment.utc(date).format(translate('dates.monthFormat'));
 }
+
+/** Returns the calendar date that an instant has on the phone. */
+export function getLocalDate(instant: string): string {
+  return moment(instant).format(DATE_FORMAT);
+}
+
+/** `Yesterday, 18:05`, in the phone's time zone. */
+export function formatLocalInstant(instant: string): string {
+  return `${formatDay(getLocalDate(instant))}, ${moment(instant).format('HH:mm')}`;
+}

@@ -3,6 +3,7 @@ import {SignInScene} from '@/scenes/auth/SignInScene';
 import {SignUpScene} from '@/scenes/auth/SignUpScene';
 import {GroupsScene} from '@/scenes/groups/GroupsScene';
 import {HomeScene} from '@/scenes/home/HomeScene';
+import {InboxScene} from '@/scenes/inbox/InboxScene';
 import {MatchDetailScene} from '@/scenes/match-detail/MatchDetailScene';
 import {MatchFormScene} from '@/scenes/match-form/MatchFormScene';
 import {MatchHistoryScene} from '@/scenes/match-history/MatchHistoryScene';
@@ -27,6 +28,7 @@ export const TAB_ROOT_SCENES: Record<keyof TabRootRoutes, ComponentType> = {
 
 export const BROWSE_SCENES: Record<keyof BrowseRoutes, ComponentType> = {
   MatchDetail: MatchDetailScene,
+  Inbox: InboxScene,
   Settings: SettingsScene,
 };
 

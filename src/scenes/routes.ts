@@ -23,6 +23,7 @@ export type TabRootRoutes = {
 /** Opened inside the current tab, with the tab bar. */
 export type BrowseRoutes = {
   MatchDetail: {matchId: string};
+  Inbox: undefined;
   Settings: undefined;
 };
 

@@ -1,6 +1,7 @@
 import type {ApiTransport} from './apiTransport';
 import type {Connectivity} from './connectivity';
 import type {KeyValueStorage} from './keyValueStorage';
+import type {PushService} from './pushService';
 import type {Sharing} from './sharing';
 import type {TokenStore} from './tokenStore';
 
@@ -10,5 +11,6 @@ export interface Services {
   connectivity: Connectivity;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+  push: PushService;
   sharing: Sharing;
 }

@@ -2,6 +2,7 @@ import type {Services} from '.';
 import {createHttpTransport} from './apiTransport';
 import {createNetInfoConnectivity} from './connectivity';
 import {createNativeStorage} from './keyValueStorage';
+import {disabledPushService} from './pushService';
 import {nativeSharing} from './sharing';
 import {keychainTokenStore} from './tokenStore';
 
@@ -11,6 +12,7 @@ export function createNativeServices(apiUrl: string): Services {
     connectivity: createNetInfoConnectivity(apiUrl),
     storage: createNativeStorage(),
     tokenStore: keychainTokenStore,
+    push: disabledPushService,
     sharing: nativeSharing,
   };
 }

@@ -12,6 +12,10 @@ const FIXED_COLORS = {
   onCourtDanger: '#FF8672',
   onCourtWarning: '#FFC555',
   onCourtInfo: '#86C8FF',
+  claySurface: '#D9683A',
+  hardSurface: '#3F87D6',
+  grassSurface: '#4FA653',
+  otherSurface: '#9B86D1',
 };
 
 export const DARK_COLORS = {
@@ -76,6 +80,9 @@ export const AVATAR_COLORS = [
   '#F8BFD0',
   '#C5CBFA',
 ];
+
+/** Behind a group's initials, which are `onCourt`. */
+export const GROUP_COLORS = ['#A8482A', '#255A8C', '#5B4592', '#1E6B56', '#8C2F55', '#6B5A14'];
 
 /** Picks the same colour of `palette` for the same `id` every time. */
 export function pickColor(palette: string[], id: string): string {

@@ -4,10 +4,13 @@ import {verifyAccessToken} from './sessionService';
 
 const profileIdsByRequest = new WeakMap<object, string>();
 
+export function getAccessToken(request: Pick<Request, 'get'>): string {
+  return request.get('authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? '';
+}
+
 export function createAuthentication(context: Context): RequestHandler {
   return async (request, _response, next) => {
-    const accessToken = request.get('authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? '';
-    profileIdsByRequest.set(request, await verifyAccessToken(context, accessToken));
+    profileIdsByRequest.set(request, await verifyAccessToken(context, getAccessToken(request)));
     next();
   };
 }

@@ -28,6 +28,7 @@ export const MATCH_COLUMNS_SQL = `
   matches.fixture_id AS "fixtureId", matches.format, matches.scoring,
   matches.played_on AS "playedOn", matches.sets, matches.retired_side AS "retiredSide",
   matches.winner_side AS "winnerSide", matches.status,
+  to_json(matches.review_ends_at) AS "reviewEndsAt", matches.dispute_reason AS "disputeReason",
   matches.was_ever_disputed AS "wasEverDisputed", (${PLAYERS_SQL}) AS players`;
 
 export async function findMatchById(

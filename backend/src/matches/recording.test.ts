@@ -2,6 +2,7 @@ import {createTestGroup} from '../../../dev/testing/groupFixtures';
 import {
   buildMatchRequest,
   buildPlayers,
+  createPendingMatch,
   createTestMatch,
   parseSets,
 } from '../../../dev/testing/matchFixtures';
@@ -9,18 +10,6 @@ import {setUpTestServer} from '../../../dev/testing/testServer';
 
 // The status codes that the in-memory server shares are tested in dev/contract.
 const server = setUpTestServer();
-
-async function createGroupMatch() {
-  const author = await server.createUser();
-  const opponent = await server.createUser({displayName: 'Tom Berg'});
-  const group = await createTestGroup(author, [opponent]);
-  const request = buildMatchRequest(author, {
-    groupId: group.id,
-    players: buildPlayers(author, opponent),
-  });
-  await createTestMatch(author, request);
-  return {author, opponent, request};
-}
 
 function endMemberships(user) {
   return server.database.query("UPDATE memberships SET status = 'removed' WHERE profile_id = $1", [
@@ -40,7 +29,7 @@ it('stores one match for 20 parallel posts of one id', async () => {
 });
 
 it('flags one of two parallel entries of the same result as a duplicate', async () => {
-  const {author, opponent} = await createGroupMatch();
+  const {author, opponent} = await createPendingMatch(server);
   const result = {players: buildPlayers(author, opponent), sets: parseSets('6-1 6-1')};
 
   const responses = await Promise.all(
@@ -61,7 +50,7 @@ it('stores SQL and markup in a guest name as text', async () => {
 
 describe('a player who has left the group', () => {
   it('shows as a name without a level', async () => {
-    const {author, opponent, request} = await createGroupMatch();
+    const {author, opponent, request} = await createPendingMatch(server);
     await endMemberships(opponent);
 
     const {body} = await author.get(`/matches/${request.id}`);
@@ -70,7 +59,7 @@ describe('a player who has left the group', () => {
   });
 
   it('can be kept in an edit', async () => {
-    const {author, opponent, request} = await createGroupMatch();
+    const {author, opponent, request} = await createPendingMatch(server);
     await endMemberships(opponent);
 
     const response = await author.put(`/matches/${request.id}`, {...request, version: 2});
@@ -79,7 +68,7 @@ describe('a player who has left the group', () => {
   });
 
   it('can still read the match', async () => {
-    const {opponent, request} = await createGroupMatch();
+    const {opponent, request} = await createPendingMatch(server);
     await endMemberships(opponent);
 
     expect((await opponent.get(`/matches/${request.id}`)).status).toBe(200);
@@ -87,7 +76,7 @@ describe('a player who has left the group', () => {
 });
 
 it('rejects an edit that moves a match into a group without its opponent', async () => {
-  const {author, request} = await createGroupMatch();
+  const {author, request} = await createPendingMatch(server);
   const otherGroup = await createTestGroup(author);
 
   const {body} = await author.put(`/matches/${request.id}`, {
@@ -100,7 +89,7 @@ it('rejects an edit that moves a match into a group without its opponent', async
 });
 
 it('offers fellow members and earlier guests with their match counts', async () => {
-  const {author, request} = await createGroupMatch();
+  const {author, request} = await createPendingMatch(server);
   await createTestMatch(author, {players: buildPlayers(author, 'joao  prado')});
   await createTestMatch(author, {players: buildPlayers(author, 'João Prado')});
 
@@ -113,7 +102,7 @@ it('offers fellow members and earlier guests with their match counts', async () 
 });
 
 it("lists a group's matches without its members' other matches", async () => {
-  const {author, opponent, request} = await createGroupMatch();
+  const {author, opponent, request} = await createPendingMatch(server);
   await createTestMatch(author);
 
   const {body} = await opponent.get(`/groups/${request.groupId}/matches`);

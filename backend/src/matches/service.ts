@@ -1,6 +1,7 @@
 import {
   computeDuplicateKey,
   computeEntryStatus,
+  computeReviewEnd,
   computeWinnerSide,
   convertToMatchInput,
   isSameMatchInput,
@@ -10,7 +11,6 @@ import {
   type MatchInput,
   type UpdateMatchRequest,
 } from '@tramline/domain';
-import {computeSha256} from '../auth/secrets';
 import type {Context} from '../context';
 import type {Queryable} from '../database/database';
 import {acquireLock} from '../database/locks';
@@ -22,9 +22,10 @@ import {
   requireMatch,
   type MatchCaller,
 } from './accessService';
+import {applyMatchChange} from './changeService';
 import {requireEligiblePlayers} from './eligibilityService';
 import {findMatchById} from './queries';
-import {deleteMatch, findDuplicateMatchId, upsertMatch, type MatchRecord} from './writeQueries';
+import {deleteMatch, findDuplicateMatchId, type MatchRecord} from './writeQueries';
 
 interface MatchSubmission extends MatchCaller {
   input: MatchInput;
@@ -49,14 +50,14 @@ async function buildMatchRecord(
     createdBy: authorId,
     winnerSide: computeWinnerSide(input)!,
     status: computeEntryStatus(input, {authorId, group, wasEverDisputed}),
-    duplicateHash: computeSha256(computeDuplicateKey(input)),
-    editedAt: now,
+    reviewEndsAt: computeReviewEnd(now),
+    disputeReason: null,
   };
 }
 
 async function assertNotDuplicate(transaction: Queryable, record: MatchRecord): Promise<void> {
   // Both players' phones often regain signal, and post the same result, at the same moment.
-  await acquireLock(transaction, `duplicate:${record.duplicateHash.toString('hex')}`);
+  await acquireLock(transaction, `duplicate:${computeDuplicateKey(record)}`);
   const duplicateMatchId = await findDuplicateMatchId(transaction, record);
   if (duplicateMatchId) {
     const message = `match ${duplicateMatchId} has the same players, playedOn and sets`;
@@ -80,19 +81,13 @@ export function createMatch(
     }
     await assertNotDeleted(transaction, matchId);
 
-    const submission = {
-      matchId,
-      profileId,
-      input,
-      version,
-      previousMatch: null,
-      now: clock.getNow(),
-    };
+    const now = clock.getNow();
+    const submission = {matchId, profileId, input, version, previousMatch: null, now};
     const record = await buildMatchRecord(transaction, submission);
     if (!allowDuplicate) {
       await assertNotDuplicate(transaction, record);
     }
-    await upsertMatch(transaction, record);
+    await applyMatchChange(transaction, {before: null, after: record, actorId: profileId, now});
     return {match: await requireMatch(transaction, matchId), isNew: true};
   });
 }
@@ -117,19 +112,41 @@ export function editMatch(
       throw new HttpError(409, 'stale_version', message);
     }
 
-    const submission = {...caller, input, version, previousMatch, now: clock.getNow()};
-    await upsertMatch(transaction, await buildMatchRecord(transaction, submission));
+    const now = clock.getNow();
+    const record = await buildMatchRecord(transaction, {
+      ...caller,
+      input,
+      version,
+      previousMatch,
+      now,
+    });
+    await applyMatchChange(transaction, {
+      before: previousMatch,
+      after: record,
+      actorId: caller.profileId,
+      now,
+    });
     return requireMatch(transaction, caller.matchId);
   });
 }
 
-export function removeMatch({database}: Context, {matchId, profileId}: MatchCaller): Promise<void> {
+export function removeMatch(
+  {database, clock}: Context,
+  {matchId, profileId}: MatchCaller,
+): Promise<void> {
   return database.runTransaction(async transaction => {
     await lockMatch(transaction, matchId);
     const match = await findMatchById(transaction, matchId);
-    if (match) {
-      assertAuthor(match, profileId);
+    if (!match) {
+      // The post may still be on its way, and must find the id deleted.
+      return deleteMatch(transaction, matchId);
     }
-    await deleteMatch(transaction, matchId);
+    assertAuthor(match, profileId);
+    await applyMatchChange(transaction, {
+      before: match,
+      after: null,
+      actorId: profileId,
+      now: clock.getNow(),
+    });
   });
 }

@@ -1,14 +1,21 @@
-import {getPlayerInputKey, type MatchInput, type MatchStatus, type Side} from '@tramline/domain';
+import {
+  computeDuplicateKey,
+  computeSetDifference,
+  getPlayerInputKey,
+  type Match,
+  type MatchInput,
+} from '@tramline/domain';
+import {computeSha256} from '../auth/secrets';
 import type {Queryable} from '../database/database';
 
-export interface MatchRecord extends MatchInput {
-  id: string;
-  version: number;
-  createdBy: string;
-  winnerSide: Side;
-  status: MatchStatus;
-  duplicateHash: Buffer;
-  editedAt: Date;
+export type MatchRecord = MatchInput &
+  Pick<
+    Match,
+    'id' | 'version' | 'createdBy' | 'winnerSide' | 'status' | 'reviewEndsAt' | 'disputeReason'
+  >;
+
+export function computeDuplicateHash(input: MatchInput): Buffer {
+  return computeSha256(computeDuplicateKey(input));
 }
 
 /** Builds the match's rows of `match_players`, keyed by column name. */
@@ -30,6 +37,9 @@ export function buildPlayerRows(record: MatchRecord, arrivalOrder: number): obje
       format: record.format,
       group_id: record.groupId,
       is_winner: player.side === record.winnerSide,
+      is_confirmed: record.status === 'confirmed',
+      has_guest: record.players.some(other => 'guestName' in other),
+      set_difference: computeSetDifference(record, player.side),
       partner_key: partner && getPlayerInputKey(partner),
       opponent1_key: opponentKeys[0],
       opponent2_key: opponentKeys[1],
@@ -48,12 +58,13 @@ export async function insertPlayerRows(database: Queryable, rows: object[]): Pro
 export async function upsertMatch(transaction: Queryable, record: MatchRecord): Promise<void> {
   const [match] = await transaction.query<{arrivalOrder: number}>(
     `INSERT INTO matches (id, created_by, version, group_id, fixture_id, format, scoring, played_on,
-                          sets, retired_side, winner_side, status, duplicate_hash, edited_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+                          sets, retired_side, winner_side, status, duplicate_hash, review_ends_at, dispute_reason)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
      ON CONFLICT (id) DO UPDATE
      SET version = $3, group_id = $4, fixture_id = $5, format = $6, scoring = $7, played_on = $8,
          sets = $9, retired_side = $10, winner_side = $11, status = $12, duplicate_hash = $13,
-         edited_at = $14
+         review_ends_at = $14, dispute_reason = $15,
+       was_ever_disputed = matches.was_ever_disputed OR $12 = 'disputed'
      RETURNING arrival_order AS "arrivalOrder"`,
     [
       record.id,
@@ -68,8 +79,9 @@ export async function upsertMatch(transaction: Queryable, record: MatchRecord): 
       record.retiredSide,
       record.winnerSide,
       record.status,
-      record.duplicateHash,
-      record.editedAt,
+      computeDuplicateHash(record),
+      record.reviewEndsAt,
+      record.disputeReason,
     ],
   );
   await transaction.query('DELETE FROM match_players WHERE match_id = $1', [record.id]);
@@ -90,7 +102,7 @@ export async function findDuplicateMatchId(
   const [match] = await database.query<{id: string}>(
     `SELECT id FROM matches WHERE duplicate_hash = $1 AND created_by <> $2
      ORDER BY arrival_order LIMIT 1`,
-    [record.duplicateHash, record.createdBy],
+    [computeDuplicateHash(record), record.createdBy],
   );
   return match?.id;
 }

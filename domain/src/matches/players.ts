@@ -39,6 +39,10 @@ export function listOpponents(match: Pick<Match, 'players'>, profileId: string):
   return match.players.filter(player => player.side !== side);
 }
 
+export function getAuthor(match: Match): MatchPlayer {
+  return match.players.find(player => player.profileId === match.createdBy)!;
+}
+
 export function isAuthorOpponent(match: Match, profileId: string): boolean {
   return listOpponents(match, match.createdBy).some(player => player.profileId === profileId);
 }

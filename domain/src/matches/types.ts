@@ -15,6 +15,8 @@ export type MatchErrorCode =
   | 'possible_duplicate'
   | 'match_id_taken'
   | 'match_deleted'
+  | 'match_disputed'
+  | 'dispute_closed'
   | 'stale_version';
 
 /** A registered player who was deleted, or has left the match's group, has no photo and no level. */
@@ -30,6 +32,9 @@ export interface Match extends Omit<MatchInput, 'players'> {
   createdBy: string;
   groupName: string | null;
   status: MatchStatus;
+  /** When a pending match auto-confirms, or one confirmed on entry can no longer be disputed. */
+  reviewEndsAt: string | null;
+  disputeReason: string | null;
   wasEverDisputed: boolean;
   winnerSide: Side;
   players: MatchPlayer[];

@@ -45,6 +45,8 @@ export function buildMatch(authorId: string, overrides: Partial<Match> = {}): Ma
     createdBy: authorId,
     groupName: null,
     status: 'confirmed',
+    reviewEndsAt: null,
+    disputeReason: null,
     wasEverDisputed: false,
     winnerSide: 1,
     players: [buildMatchPlayer(1, 'Ana Ribeiro', authorId), buildMatchPlayer(2, 'Marta Silva')],

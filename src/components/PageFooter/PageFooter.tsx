@@ -7,7 +7,7 @@ import {Column} from '../Layout/Layout';
 import {Text} from '../Text/Text';
 import {styles} from './styles';
 
-interface PageFooterProps {
+export interface PageFooterProps {
   /** Why the next page is not loading. Without it, the footer shows progress. */
   message?: string;
   onRetry: () => void;

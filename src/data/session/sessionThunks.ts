@@ -29,7 +29,7 @@ export function endLocalSession(): AppThunk<Promise<void>> {
     apiClient.setSession(null);
     dispatch(sessionEnded());
     dispatch(api.util.resetApiState());
-    await services.tokenStore.clearSession();
+    await Promise.all([services.tokenStore.clearSession(), services.push.unregister()]);
   };
 }
 

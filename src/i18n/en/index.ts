@@ -1,9 +1,11 @@
 import type {RequestError} from '@tramline/domain';
 import {auth, authErrors} from './auth';
 import {common, commonErrors} from './common';
+import {confirmation} from './confirmation';
 import {dates} from './dates';
 import {history} from './history';
 import {home} from './home';
+import {inbox} from './inbox';
 import {match, matchErrors} from './match';
 import {matchDetail} from './matchDetail';
 import {matchForm} from './matchForm';
@@ -20,9 +22,11 @@ const errors: Record<RequestError['code'], string> = {
 export const en = {
   auth,
   common,
+  confirmation,
   dates,
   history,
   home,
+  inbox,
   match,
   matchDetail,
   matchForm,

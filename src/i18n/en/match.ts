@@ -71,5 +71,7 @@ export const matchErrors = {
   possible_duplicate: 'Another player already logged this result. Is it the same match?',
   match_id_taken: "This match couldn't be stored. Discard it and log it again.",
   match_deleted: 'This match was deleted.',
+  match_disputed: 'This result is disputed. The player who logged it has to correct it first.',
+  dispute_closed: 'This result is confirmed and can no longer be disputed.',
   stale_version: 'This match was changed in the meantime. Check the score and try again.',
 };

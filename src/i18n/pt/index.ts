@@ -1,9 +1,11 @@
 import type {en} from '../en';
 import {auth, authErrors} from './auth';
 import {common, commonErrors} from './common';
+import {confirmation} from './confirmation';
 import {dates} from './dates';
 import {history} from './history';
 import {home} from './home';
+import {inbox} from './inbox';
 import {match, matchErrors} from './match';
 import {matchDetail} from './matchDetail';
 import {matchForm} from './matchForm';
@@ -14,9 +16,11 @@ import {tabs} from './tabs';
 export const pt: typeof en = {
   auth,
   common,
+  confirmation,
   dates,
   history,
   home,
+  inbox,
   match,
   matchDetail,
   matchForm,

@@ -73,5 +73,7 @@ export const matchErrors: typeof en.matchErrors = {
   possible_duplicate: 'Outro jogador já registrou este resultado. É a mesma partida?',
   match_id_taken: 'Não foi possível guardar esta partida. Descarte-a e registre de novo.',
   match_deleted: 'Esta partida foi excluída.',
+  match_disputed: 'Este resultado foi contestado. Quem o registrou precisa corrigi-lo primeiro.',
+  dispute_closed: 'Este resultado está confirmado e não pode mais ser contestado.',
   stale_version: 'Esta partida foi alterada nesse meio-tempo. Confira o placar e tente de novo.',
 };

@@ -19,6 +19,7 @@ import {SectionHeader} from '@/components/SectionHeader/SectionHeader';
 import {Text} from '@/components/Text/Text';
 import {translate} from '@/i18n';
 import {formatLongDay, getToday} from '@/i18n/dates';
+import {InboxButton} from '../inbox/InboxButton';
 import {OfflineBanner} from '../shared/OfflineBanner';
 import {QueryContent} from '../shared/QueryContent';
 import {Shortcuts} from './shortcuts/Shortcuts';
@@ -40,6 +41,7 @@ export function HomeScene(): ReactNode {
             {translate('home.greeting', {name: getFirstName(player.displayName)})}
           </Text>
         </Column>
+        <InboxButton />
         <IconButton
           icon={Settings}
           label={translate('settings.title')}

@@ -11,6 +11,8 @@ import {QueryContent} from '../shared/QueryContent';
 import {MatchActions} from './MatchActions';
 import {MatchFacts} from './MatchFacts';
 import {MatchPlayers} from './MatchPlayers';
+import {ReviewFooter} from './review/ReviewFooter';
+import {ReviewNotice} from './review/ReviewNotice';
 import {ScoreCard} from './ScoreCard';
 import {SyncNotice} from './SyncNotice';
 import {useMatchDetailViewModel} from './useMatchDetailViewModel';
@@ -45,12 +47,16 @@ export function MatchDetailScene(): ReactNode {
           <ScrollContent key={match.id} onRefresh={matchState.refresh}>
             <ScoreCard match={match} profileId={profileId} />
             <SyncNotice matchId={match.id} />
+            <ReviewNotice match={match} profileId={profileId} />
             <MatchFacts match={match} profileId={profileId} />
             <MatchPlayers match={match} />
             <MatchActions match={match} viewModel={viewModel} />
           </ScrollContent>
         )}
       </QueryContent>
+      {loadedMatch && (
+        <ReviewFooter match={loadedMatch} onEdit={() => viewModel.editMatch(loadedMatch)} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type {Match} from '@tramline/domain';
+import {getAuthor, type Match} from '@tramline/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactNode} from 'react';
@@ -9,7 +9,6 @@ import {translate} from '@/i18n';
 import {formatFullDate} from '@/i18n/dates';
 
 export function MatchFacts({match, profileId}: {match: Match; profileId: string}): ReactNode {
-  const author = match.players.find(player => player.profileId === match.createdBy);
   return (
     <ListGroup>
       <ListRow
@@ -18,7 +17,7 @@ export function MatchFacts({match, profileId}: {match: Match; profileId: string}
         subtitle={
           match.createdBy === profileId
             ? translate('matchDetail.loggedByYou')
-            : translate('matchDetail.loggedBy', {name: author?.displayName})
+            : translate('matchDetail.loggedBy', {name: getAuthor(match).displayName})
         }
       />
       {match.groupName !== null && (

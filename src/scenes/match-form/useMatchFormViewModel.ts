@@ -79,7 +79,16 @@ export function useMatchFormViewModel(): MatchFormViewModel {
       group,
       wasEverDisputed: identity.wasEverDisputed,
     });
-    return {...identity, ...values, createdBy: authorId, groupName, winnerSide, status};
+    return {
+      ...identity,
+      ...values,
+      createdBy: authorId,
+      groupName,
+      winnerSide,
+      status,
+      reviewEndsAt: null,
+      disputeReason: null,
+    };
   }
   const decidedMatch = buildDecidedMatch();
 

@@ -5,16 +5,13 @@ import {hideToast, showErrorToast} from '@/components/Toast/Toast';
 import {convertToRequestError} from '@/data/api';
 import {useIsOnline} from '@/data/hooks';
 import {translateError} from '@/i18n';
-
-const STALE_AFTER_MS = 15_000;
+import {useRefreshOnFocus, type RefreshableQuery} from './useRefreshOnFocus';
 
 /** The part of an RTK Query hook's result that a scene needs. */
-export interface QueryResult<Data> {
+export interface QueryResult<Data> extends RefreshableQuery {
   currentData?: Data;
   error?: unknown;
   isFetching: boolean;
-  startedTimeStamp?: number;
-  refetch: () => PromiseLike<unknown>;
 }
 
 export interface QueryState<Data> {
@@ -35,16 +32,7 @@ export function useQueryState<Data>(query: QueryResult<Data>, cachedData?: Data)
   // A skipped query has not started, and cannot be refetched.
   const refresh = async (): Promise<unknown> => query.startedTimeStamp && query.refetch();
 
-  const refreshIfStale = useEffectEvent(() => {
-    if (Date.now() - (query.startedTimeStamp ?? 0) > STALE_AFTER_MS) {
-      refresh();
-    }
-  });
-  useEffect(() => {
-    if (isFocused) {
-      refreshIfStale();
-    }
-  }, [isFocused]);
+  useRefreshOnFocus(query);
 
   const toastMessage = error && data && isFocused && isOnline ? translateError(error) : null;
   const showRetryToast = useEffectEvent((message: string) => showErrorToast(message, refresh));

@@ -3,10 +3,13 @@ import {IconTile} from '@/components/IconTile/IconTile';
 import {ListGroup} from '@/components/ListGroup/ListGroup';
 import {ListRow} from '@/components/ListRow/ListRow';
 import {useAttentionShortcut} from './useAttentionShortcut';
+import {useConfirmationShortcut} from './useConfirmationShortcut';
 
 /** What the player should look at next, most urgent first. */
 export function Shortcuts(): ReactNode {
-  const shortcuts = [useAttentionShortcut()].filter(shortcut => shortcut !== null);
+  const shortcuts = [useAttentionShortcut(), useConfirmationShortcut()].filter(
+    shortcut => shortcut !== null,
+  );
   return (
     <ListGroup>
       {shortcuts.map(({icon, tone, ...row}) => (

@@ -1,0 +1,39 @@
+import type {Notification, NotificationSettings, Page} from '@tramline/domain';
+import {api, CURSOR_PAGINATION, type Cursor} from '../api';
+
+export const notificationsApi = api.injectEndpoints({
+  endpoints: build => ({
+    getNotifications: build.infiniteQuery<Page<Notification>, void, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({pageParam: cursor}) => ({path: '/notifications', query: {cursor}}),
+      providesTags: ['Notification'],
+    }),
+    getUnreadCount: build.query<{unreadCount: number}, void>({
+      query: () => ({path: '/notifications/unread-count'}),
+      providesTags: ['UnreadCount'],
+    }),
+    // The open list is not refetched, so that it goes on showing which rows were new.
+    markNotificationsRead: build.mutation<null, number>({
+      query: lastSeenId => ({method: 'POST', path: '/notifications/read', body: {lastSeenId}}),
+      invalidatesTags: ['UnreadCount'],
+    }),
+    getNotificationSettings: build.query<NotificationSettings, void>({
+      query: () => ({path: '/me/notification-settings'}),
+      providesTags: ['Notification'],
+    }),
+    updateNotificationSettings: build.mutation<NotificationSettings, Partial<NotificationSettings>>(
+      {
+        query: body => ({method: 'PATCH', path: '/me/notification-settings', body}),
+        invalidatesTags: ['Notification', 'UnreadCount'],
+      },
+    ),
+  }),
+});
+
+export const {
+  useGetNotificationsInfiniteQuery,
+  useGetUnreadCountQuery,
+  useMarkNotificationsReadMutation,
+  useGetNotificationSettingsQuery,
+  useUpdateNotificationSettingsMutation,
+} = notificationsApi;

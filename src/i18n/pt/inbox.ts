@@ -1,0 +1,50 @@
+import type * as en from '../en/inbox';
+
+export const inbox: typeof en.inbox = {
+  title: 'Notificações',
+  open: {
+    zero: 'Notificações',
+    one: 'Notificações, 1 não lida',
+    other: 'Notificações, %{count} não lidas',
+  },
+  unread: 'Não lida.',
+  emptyTitle: 'Nada de novo',
+  emptyMessage: 'Resultados para confirmar, novidades dos grupos e reservas aparecem aqui.',
+  autoConfirmed: 'Seu resultado %{score} foi confirmado após 7 dias.',
+  events: {
+    match_entered: '%{name} registrou sua partida: %{score}.',
+    match_confirmed: '%{name} confirmou seu resultado %{score}.',
+    match_disputed: '%{name} contestou seu resultado %{score}.',
+    match_edited: '%{name} editou sua partida: %{score}. Antes era %{previousScore}.',
+    match_deleted: '%{name} excluiu sua partida %{previousScore}.',
+    match_player_removed: '%{name} tirou você da partida %{previousScore}.',
+    entry_requested: '%{name} pediu para entrar em %{group}.',
+    entry_approved: 'Pedido aceito! Agora você faz parte de %{group}.',
+    entry_rejected: 'Seu pedido para entrar em %{group} não foi aceito.',
+    member_removed: 'Você não faz mais parte de %{group}.',
+    season_started: '%{seasonName} começou. Você joga na Divisão %{divisionRank}.',
+    walkover_won: 'Você venceu um jogo de %{seasonName} por W.O.',
+    walkover_lost: 'Você perdeu um jogo de %{seasonName} por W.O.',
+    fixture_reopened: 'Um dos seus jogos de %{seasonName} foi reaberto.',
+    fixture_result_disputed: '%{name} contestou um resultado de %{seasonName}.',
+    fixture_result_deleted: '%{name} removeu um resultado de %{seasonName}.',
+    reservation_player_added: '%{name} reservou %{courtName} com você para %{time}.',
+    reservation_cancelled: 'Sua reserva de %{courtName} para %{time} foi cancelada.',
+  },
+  access: {
+    admin: 'Agora você administra %{group}.',
+    manager: 'Em %{group}, agora você gerencia: %{permissions}.',
+    member: 'Agora você é membro comum de %{group}.',
+  },
+  permissions: {
+    manage_members: 'membros',
+    manage_courts: 'quadras',
+    manage_barrage: 'a barragem',
+  },
+  seasonClosed: {
+    up: '%{seasonName} terminou. Você sobe de divisão!',
+    down: '%{seasonName} terminou. Você desce de divisão.',
+    stay: '%{seasonName} terminou. Você continua na sua divisão.',
+    withdrawn: '%{seasonName} terminou.',
+  },
+};
