@@ -1,9 +1,11 @@
 import express, {type Express} from 'express';
 import helmet from 'helmet';
+import {createAccountDeletionRouter} from './account-deletion/routes';
 import {createAuthentication, getProfileId} from './auth/authenticate';
 import {createAuthRouter} from './auth/routes';
 import type {HttpConfig} from './config';
 import type {Context} from './context';
+import {createCourtRouter} from './courts/routes';
 import {createGroupRouter} from './groups/routes';
 import {createErrorHandler} from './http/errorHandler';
 import {createNotFoundError} from './http/errors';
@@ -12,7 +14,11 @@ import {createRequestLogger} from './http/requestLogger';
 import {createConfirmationRouter} from './matches/confirmationRoutes';
 import {createMatchRouter} from './matches/routes';
 import {createNotificationRouter} from './notifications/routes';
+import {createPhotoRouter} from './photos/routes';
 import {createProfileRouter} from './profiles/routes';
+import {createReservationRouter} from './reservations/routes';
+import {createSeasonRouter} from './seasons/routes';
+import {createStatisticsRouter} from './statistics/routes';
 
 export function createApp(context: Context, config: HttpConfig): Express {
   const app = express();
@@ -42,6 +48,12 @@ export function createApp(context: Context, config: HttpConfig): Express {
   app.use(createConfirmationRouter(context));
   app.use(createNotificationRouter(context));
   app.use(createGroupRouter(context));
+  app.use(createStatisticsRouter(context));
+  app.use(createSeasonRouter(context));
+  app.use(createCourtRouter(context));
+  app.use(createReservationRouter(context));
+  app.use(createPhotoRouter(context));
+  app.use(createAccountDeletionRouter(context));
 
   app.use(request => {
     throw createNotFoundError('route', `${request.method} ${request.path}`);

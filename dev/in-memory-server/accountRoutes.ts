@@ -52,6 +52,7 @@ export function createAccountRoutes(state: ServerState): Routes {
           displayName: null,
           hand: 'right',
           startingLevel: DEFAULT_LEVEL,
+          isStartingLevelLocked: false,
           level: DEFAULT_LEVEL,
           photoKey: null,
         },

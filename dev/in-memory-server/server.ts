@@ -4,6 +4,8 @@ import {createAccountRoutes, requireSession} from './accountRoutes';
 import {createConfirmationRoutes} from './confirmationRoutes';
 import {createGroupRoutes} from './groupRoutes';
 import {createMatchRoutes} from './matchRoutes';
+import {createReservationRoutes} from './reservationRoutes';
+import {createSeasonRoutes} from './seasonRoutes';
 import type {RouteRequest, RouteResponse, Routes, ServerState} from './types';
 
 interface ServerRequest {
@@ -46,6 +48,8 @@ export function createInMemoryServer(): InMemoryServer {
     ...createGroupRoutes(state),
     ...createMatchRoutes(state),
     ...createConfirmationRoutes(state),
+    ...createSeasonRoutes(state),
+    ...createReservationRoutes(state),
   };
   return {
     state,

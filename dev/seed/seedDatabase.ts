@@ -1,8 +1,11 @@
 import type {Context} from '../../backend/src/context';
+import {seedCommunity} from './community';
+import {seedCourts} from './courts';
 import {seedGroup} from './groups';
 import {seedMatchHistory} from './matches';
 import {markOldNotificationsRead} from './notifications';
 import {seedPlayers} from './players';
+import {seedSeasons} from './seasons';
 import {rewindContext} from './time';
 
 /** Creates a club with a year of history, through the services that the API itself calls. */
@@ -16,5 +19,8 @@ export async function seedDatabase(context: Context): Promise<void> {
     doublesPlayers,
   );
   await seedMatchHistory(context, club, doublesGroup);
+  await seedCommunity(context, club);
+  await seedSeasons(context, club);
+  await seedCourts(context, club);
   await markOldNotificationsRead(context, players);
 }

@@ -35,7 +35,7 @@ export function tapTab(page: Page, name: Name) {
 }
 
 export async function dismissSheet(page: Page) {
-  await getButton(page, translate('common.dismiss')).click({position: {x: 8, y: 8}});
+  await page.mouse.click(8, 8);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 

@@ -4,6 +4,9 @@ import {groupsApi} from './endpoints/groups';
 import {matchesApi} from './endpoints/matches';
 import {notificationsApi} from './endpoints/notifications';
 import {profileApi} from './endpoints/profile';
+import {OFFLINE_RESERVATION_ENDPOINTS} from './endpoints/reservations';
+import {OFFLINE_SEASON_ENDPOINTS} from './endpoints/seasons';
+import {OFFLINE_STATISTICS_ENDPOINTS} from './endpoints/statistics';
 import {sessionEnded} from './session/sessionSlice';
 import type {AppThunk} from './store';
 
@@ -15,6 +18,9 @@ const OFFLINE_ENDPOINTS = {
   getRecentMatches: matchesApi.endpoints.getRecentMatches,
   getMatchesToConfirm: confirmationApi.endpoints.getMatchesToConfirm,
   getUnreadCount: notificationsApi.endpoints.getUnreadCount,
+  ...OFFLINE_STATISTICS_ENDPOINTS,
+  ...OFFLINE_SEASON_ENDPOINTS,
+  ...OFFLINE_RESERVATION_ENDPOINTS,
 };
 
 type OfflineEndpoints = typeof OFFLINE_ENDPOINTS;

@@ -8,7 +8,7 @@ export const DEFAULT_LEVEL = 3.5;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-export type AccountErrorCode = 'email_taken' | 'invalid_credentials';
+export type AccountErrorCode = 'email_taken' | 'invalid_credentials' | 'starting_level_locked';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
@@ -49,6 +49,8 @@ export interface Profile {
   displayName: string | null;
   hand: Hand;
   startingLevel: number;
+  /** True once a match has changed the level. */
+  isStartingLevelLocked: boolean;
   level: number;
   photoKey: string | null;
 }

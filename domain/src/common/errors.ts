@@ -1,5 +1,8 @@
-import type {AccountErrorCode} from '../accounts/schemas';
+import type {AccountErrorCode} from '../accounts';
+import type {CourtErrorCode} from '../courts';
+import type {GroupErrorCode} from '../groups';
 import type {MatchErrorCode} from '../matches';
+import type {SeasonErrorCode} from '../seasons';
 
 export type CommonErrorCode =
   | 'malformed_request'
@@ -12,7 +15,13 @@ export type CommonErrorCode =
   | 'internal_error'
   | 'service_unavailable';
 
-export type ErrorCode = CommonErrorCode | AccountErrorCode | MatchErrorCode;
+export type ErrorCode =
+  | CommonErrorCode
+  | AccountErrorCode
+  | MatchErrorCode
+  | GroupErrorCode
+  | SeasonErrorCode
+  | CourtErrorCode;
 
 export interface ErrorDetails {
   /** Technical messages by field path, such as `sets.1`. */

@@ -44,3 +44,6 @@ export interface SelectablePlayer extends Player {
   /** Matches played with or against the caller. */
   matchCount: number;
 }
+
+// PLACEHOLDER
+export type GroupErrorCode = never;

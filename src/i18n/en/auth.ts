@@ -15,6 +15,7 @@ export const auth = {
 };
 
 export const authErrors = {
+  starting_level_locked: 'Your matches set your level now, so the starting level stays as it is.',
   email_taken: 'That e-mail already has an account. Sign in instead.',
   invalid_credentials: "That e-mail and password don't match.",
 };

@@ -1,8 +1,13 @@
 import type {RequestError} from '@tramline/domain';
+import {agenda, agendaErrors} from './agenda';
 import {auth, authErrors} from './auth';
+import {barrage, barrageErrors} from './barrage';
 import {common, commonErrors} from './common';
 import {confirmation} from './confirmation';
+import {courts} from './courts';
 import {dates} from './dates';
+import {groupAdmin} from './groupAdmin';
+import {groups, groupsErrors} from './groups';
 import {history} from './history';
 import {home} from './home';
 import {inbox} from './inbox';
@@ -10,20 +15,30 @@ import {match, matchErrors} from './match';
 import {matchDetail} from './matchDetail';
 import {matchForm} from './matchForm';
 import {profile} from './profile';
+import {seasonForm} from './seasonForm';
 import {settings} from './settings';
+import {statistics} from './statistics';
 import {tabs} from './tabs';
 
 const errors: Record<RequestError['code'], string> = {
+  ...agendaErrors,
   ...authErrors,
+  ...barrageErrors,
   ...commonErrors,
+  ...groupsErrors,
   ...matchErrors,
 };
 
 export const en = {
+  agenda,
   auth,
+  barrage,
   common,
   confirmation,
+  courts,
   dates,
+  groupAdmin,
+  groups,
   history,
   home,
   inbox,
@@ -31,7 +46,9 @@ export const en = {
   matchDetail,
   matchForm,
   profile,
+  seasonForm,
   settings,
+  statistics,
   tabs,
   errors,
 };

@@ -18,6 +18,8 @@ export const auth: typeof en.auth = {
 };
 
 export const authErrors: typeof en.authErrors = {
+  starting_level_locked:
+    'Agora suas partidas definem seu nível, então o nível inicial não muda mais.',
   email_taken: 'Esse e-mail já tem uma conta. Entre com ela.',
   invalid_credentials: 'E-mail e senha não conferem.',
 };

@@ -12,6 +12,7 @@ import {Text} from '@/components/Text/Text';
 import {Touchable} from '@/components/Touchable/Touchable';
 import {translate} from '@/i18n';
 import {formatLocalInstant} from '@/i18n/dates';
+import {preventScoreBreaks} from '@/i18n/matchText';
 import {SIZE} from '@/theme';
 import {describeNotification} from './describeNotification';
 import {useStyles} from './styles';
@@ -48,7 +49,7 @@ export function NotificationRow({
           <IconTile {...CATEGORY_TILES[category]} />
         )}
         <Column isFlexible>
-          <Text variant={isUnread ? 'bodyStrong' : 'body'}>{message}</Text>
+          <Text variant={isUnread ? 'bodyStrong' : 'body'}>{preventScoreBreaks(message)}</Text>
           <Text variant="caption" color="textMuted">
             {caption}
           </Text>

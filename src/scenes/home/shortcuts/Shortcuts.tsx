@@ -4,12 +4,17 @@ import {ListGroup} from '@/components/ListGroup/ListGroup';
 import {ListRow} from '@/components/ListRow/ListRow';
 import {useAttentionShortcut} from './useAttentionShortcut';
 import {useConfirmationShortcut} from './useConfirmationShortcut';
+import {useDivisionShortcut} from './useDivisionShortcut';
+import {useReservationShortcut} from './useReservationShortcut';
 
 /** What the player should look at next, most urgent first. */
 export function Shortcuts(): ReactNode {
-  const shortcuts = [useAttentionShortcut(), useConfirmationShortcut()].filter(
-    shortcut => shortcut !== null,
-  );
+  const shortcuts = [
+    useAttentionShortcut(),
+    useConfirmationShortcut(),
+    useReservationShortcut(),
+    useDivisionShortcut(),
+  ].filter(shortcut => shortcut !== null);
   return (
     <ListGroup>
       {shortcuts.map(({icon, tone, ...row}) => (

@@ -1,0 +1,7 @@
+import type {MembershipKey} from './queries';
+
+/** A member leaves, is removed, or deletes their account. */
+export interface MembershipEnd extends MembershipKey {
+  actorId: string;
+  now: Date;
+}

@@ -1,0 +1,8 @@
+import type {Queryable} from '../database/database';
+import type {MembershipEnd} from '../groups/membershipEnd';
+
+// PLACEHOLDER
+export async function cancelFormerMemberReservations(
+  _transaction: Queryable,
+  _membershipEnd: MembershipEnd,
+): Promise<void> {}

@@ -1,0 +1,6 @@
+import type {Routes, ServerState} from './types';
+
+// PLACEHOLDER
+export function createReservationRoutes(_state: ServerState): Routes {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type {Routes, ServerState} from './types';
+
+// PLACEHOLDER
+export function createSeasonRoutes(_state: ServerState): Routes {
+  return {};
+}

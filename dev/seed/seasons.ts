@@ -1,0 +1,5 @@
+import type {Context} from '../../backend/src/context';
+import type {SeedGroup} from './groups';
+
+// PLACEHOLDER
+export async function seedSeasons(_context: Context, _club: SeedGroup): Promise<void> {}

@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const OFFLINE_SEASON_ENDPOINTS = {};

@@ -1,0 +1,3 @@
+export const barrage = {};
+
+export const barrageErrors = {};

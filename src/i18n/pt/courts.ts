@@ -1,0 +1,3 @@
+import type * as en from '../en/courts';
+
+export const courts: typeof en.courts = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/seasonForm';
+
+export const seasonForm: typeof en.seasonForm = {};

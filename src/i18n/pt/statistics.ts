@@ -1,0 +1,3 @@
+import type * as en from '../en/statistics';
+
+export const statistics: typeof en.statistics = {};

@@ -1,0 +1,7 @@
+import type {ComponentType} from 'react';
+import type {StatisticsBrowseRoutes} from '@/scenes/feature-routes/statistics';
+import {PlayerDetailScene} from '@/scenes/player-detail/PlayerDetailScene';
+
+export const STATISTICS_BROWSE_SCENES: Record<keyof StatisticsBrowseRoutes, ComponentType> = {
+  PlayerDetail: PlayerDetailScene,
+};

@@ -1,0 +1,10 @@
+export type SignedOutRoutes = {
+  SignIn: {email: string} | undefined;
+  SignUp: undefined;
+};
+
+export type AccountBrowseRoutes = {
+  Settings: undefined;
+};
+
+export type AccountFormRoutes = {};

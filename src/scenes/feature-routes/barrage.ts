@@ -1,0 +1,5 @@
+export type BarrageBrowseRoutes = {
+  Barrage: {groupId: string; seasonId?: string};
+};
+
+export type BarrageFormRoutes = {};

@@ -1,0 +1,5 @@
+export type CourtBrowseRoutes = {
+  ReservationDetail: {reservationId: string};
+};
+
+export type CourtFormRoutes = {};

@@ -1,0 +1,3 @@
+export type StatisticsBrowseRoutes = {
+  PlayerDetail: {groupId: string; profileId: string};
+};

@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+
+// PLACEHOLDER
+export function PlayerDetailScene(): ReactNode {
+  return null;
+}
