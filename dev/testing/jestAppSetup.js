@@ -16,3 +16,8 @@ jest.mock('react-native-localize', () => require('react-native-localize/mock/jes
 beforeEach(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// The preset's mock returns undefined where a phone returns a promise.
+beforeEach(() => {
+  require('react-native').Linking.getInitialURL.mockResolvedValue(null);
+});

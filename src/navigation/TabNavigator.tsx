@@ -2,6 +2,7 @@ import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigatio
 import {useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import type {TabName} from '@/scenes/routes';
+import {useLinkNavigation, type PendingLink} from './deepLinks';
 import {BROWSE_SCENES, TAB_ROOT_SCENES} from './scenes';
 import {LanguageBoundary, renderStackScreens, Stack} from './stack';
 import {TabBar} from './TabBar';
@@ -27,7 +28,8 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
   );
 }
 
-export function TabNavigator(): ReactNode {
+export function TabNavigator({pendingLink}: {pendingLink: PendingLink}): ReactNode {
+  useLinkNavigation(pendingLink);
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {Object.keys(TABS).map(name => (

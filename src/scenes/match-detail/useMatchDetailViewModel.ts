@@ -40,9 +40,12 @@ export function useMatchDetailViewModel(): MatchDetailViewModel {
   }
 
   function shareMatch(match: Match): Promise<void> {
-    return sharing.shareText(
-      `${describeMatch(match, match.winnerSide)}\n${formatFullDate(match.playedOn)}`,
-    );
+    const lines = [
+      describeMatch(match, match.winnerSide),
+      formatFullDate(match.playedOn),
+      `tramline://match/${match.id}`,
+    ];
+    return sharing.shareText(lines.join('\n'));
   }
 
   return {

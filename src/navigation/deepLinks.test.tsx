@@ -1,0 +1,29 @@
+import {createTestMatch} from '@dev/testing/matchFixtures';
+import {pressControl, renderSignedInApp} from '@dev/testing/renderApp';
+import {createTestUser} from '@dev/testing/testUser';
+import {act, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+
+function openLink(url) {
+  act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({url})));
+}
+
+it('opens the match of a link that launched the app, after sign-in', async () => {
+  const user = await createTestUser();
+  const match = await createTestMatch(user);
+  Linking.getInitialURL.mockResolvedValue(`tramline://match/${match.id}`);
+
+  await renderSignedInApp(user);
+
+  expect(await screen.findByText('You won')).toBeOnTheScreen();
+});
+
+it("leads back to the history from a link to someone else's match", async () => {
+  const match = await createTestMatch(await createTestUser());
+  await renderSignedInApp(await createTestUser());
+  openLink(`tramline://match/${match.id}`);
+
+  await pressControl('Go back');
+
+  expect(await screen.findByRole('button', {name: 'Filter matches'})).toBeOnTheScreen();
+});
