@@ -1,7 +1,34 @@
+import {courtPatchSchema, createCourtSchema, slotQuerySchema} from '@tramline/domain';
 import {Router} from 'express';
+import {getProfileId} from '../auth/authenticate';
 import type {Context} from '../context';
+import {parseId} from '../http/parseId';
+import {createCourt, editCourt, listCourts, listSlots} from './service';
 
-// PLACEHOLDER
-export function createCourtRouter(_context: Context): Router {
-  return Router();
+export function createCourtRouter(context: Context): Router {
+  const router = Router();
+
+  router.get('/groups/:groupId/courts', async (request, response) => {
+    const caller = {groupId: parseId(request.params.groupId), profileId: getProfileId(request)};
+    response.json(await listCourts(context, caller));
+  });
+
+  router.post('/groups/:groupId/courts', async (request, response) => {
+    const caller = {groupId: parseId(request.params.groupId), profileId: getProfileId(request)};
+    const input = createCourtSchema.parse(request.body);
+    response.status(201).json(await createCourt(context, caller, input));
+  });
+
+  router.patch('/courts/:courtId', async (request, response) => {
+    const caller = {courtId: parseId(request.params.courtId), profileId: getProfileId(request)};
+    response.json(await editCourt(context, caller, courtPatchSchema.parse(request.body)));
+  });
+
+  router.get('/courts/:courtId/slots', async (request, response) => {
+    const caller = {courtId: parseId(request.params.courtId), profileId: getProfileId(request)};
+    const {date} = slotQuerySchema.parse(request.query);
+    response.json({items: await listSlots(context, caller, date)});
+  });
+
+  return router;
 }

@@ -1,0 +1,51 @@
+import type {Court, CourtInput} from '@tramline/domain';
+import type {Queryable} from '../database/database';
+
+const COURT_COLUMNS_SQL = `
+  id, group_id AS "groupId", name, surface, active, slot_minutes AS "slotMinutes",
+  to_char(opening_time, 'HH24:MI') AS "openingTime",
+  to_char(closing_time, 'HH24:MI') AS "closingTime"`;
+
+export async function findCourtById(
+  database: Queryable,
+  courtId: string,
+): Promise<Court | undefined> {
+  const [court] = await database.query<Court>(
+    `SELECT ${COURT_COLUMNS_SQL} FROM courts WHERE id = $1`,
+    [courtId],
+  );
+  return court;
+}
+
+export function findCourtsByGroup(database: Queryable, groupId: string): Promise<Court[]> {
+  return database.query<Court>(
+    `SELECT ${COURT_COLUMNS_SQL} FROM courts WHERE group_id = $1 ORDER BY creation_order`,
+    [groupId],
+  );
+}
+
+export async function insertCourt(
+  transaction: Queryable,
+  groupId: string,
+  {name, surface, openingTime, closingTime, slotMinutes}: CourtInput,
+): Promise<Court> {
+  const [court] = await transaction.query<Court>(
+    `INSERT INTO courts (group_id, name, surface, opening_time, closing_time, slot_minutes)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     RETURNING ${COURT_COLUMNS_SQL}`,
+    [groupId, name, surface, openingTime, closingTime, slotMinutes],
+  );
+  return court!;
+}
+
+export async function updateCourt(
+  transaction: Queryable,
+  {id, name, surface, openingTime, closingTime, slotMinutes, active}: Court,
+): Promise<void> {
+  await transaction.query(
+    `UPDATE courts
+     SET name = $2, surface = $3, opening_time = $4, closing_time = $5, slot_minutes = $6, active = $7
+     WHERE id = $1`,
+    [id, name, surface, openingTime, closingTime, slotMinutes, active],
+  );
+}
