@@ -2,6 +2,9 @@ CREATE TABLE groups (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
   city text NOT NULL,
+  -- buildGroupSearchText(group)
+  search_text text COLLATE "C" NOT NULL,
+  invite_code text NOT NULL UNIQUE,
   time_zone text NOT NULL,
   visibility text NOT NULL DEFAULT 'public' CHECK (visibility IN ('public', 'private')),
   require_confirmation boolean NOT NULL DEFAULT true,
@@ -11,6 +14,7 @@ CREATE TABLE groups (
   max_advance_days integer,
   created_by uuid NOT NULL REFERENCES profiles
 );
+CREATE INDEX groups_public ON groups (search_text, id) WHERE visibility = 'public';
 
 CREATE TABLE memberships (
   group_id uuid NOT NULL REFERENCES groups,

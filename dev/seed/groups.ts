@@ -1,5 +1,5 @@
 import type {Context} from '../../backend/src/context';
-import {approveRequest, requestMembership} from '../../backend/src/groups/membershipService';
+import {approveRequest, requestMembership} from '../../backend/src/groups/requestService';
 import {createGroup} from '../../backend/src/groups/service';
 import type {SeedPlayer} from './players';
 

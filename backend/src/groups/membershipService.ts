@@ -1,32 +1,48 @@
-import type {Member} from '@tramline/domain';
+import {isLastAdmin, isSameAccess, type Member, type MemberPatch} from '@tramline/domain';
 import type {Context} from '../context';
-import {createNotFoundError} from '../http/errors';
-import {requireMembership, requirePermission} from './accessService';
-import {activateMembership, findActiveMembers, upsertPendingMembership} from './membershipQueries';
-import {findGroupAccess, type MembershipKey} from './queries';
+import {createNotFoundError, HttpError} from '../http/errors';
+import {insertNotifications} from '../notifications/queries';
+import {requireAdmin, requireMembership} from './accessService';
+import {lockGroup} from './locks';
+import {findActiveMembers, updateMemberAccess} from './membershipQueries';
+import type {MembershipKey} from './queries';
+
+export function assertNotLastAdmin(members: Member[], profileId: string): void {
+  if (isLastAdmin(members, profileId)) {
+    throw new HttpError(422, 'last_admin', `profile ${profileId} is the group's last admin`);
+  }
+}
 
 export async function listMembers({database}: Context, caller: MembershipKey): Promise<Member[]> {
   await requireMembership(database, caller);
   return findActiveMembers(database, caller.groupId);
 }
 
-export async function requestMembership(
+export function editMember(
   {database, clock}: Context,
   caller: MembershipKey,
-): Promise<void> {
-  const group = await findGroupAccess(database, caller);
-  if (group?.visibility !== 'public') {
-    throw createNotFoundError('public group', caller.groupId);
-  }
-  await upsertPendingMembership(database, caller, clock.getNow());
-}
-
-export async function approveRequest(
-  {database, clock}: Context,
-  caller: MembershipKey,
-  applicantId: string,
-): Promise<void> {
-  await requirePermission(database, caller, 'manage_members');
-  const applicant = {groupId: caller.groupId, profileId: applicantId};
-  await activateMembership(database, applicant, 'member', clock.getNow());
+  memberId: string,
+  patch: MemberPatch,
+): Promise<Member> {
+  const {groupId, profileId: actorId} = caller;
+  return database.runTransaction(async transaction => {
+    await lockGroup(transaction, groupId);
+    await requireAdmin(transaction, caller);
+    const members = await findActiveMembers(transaction, groupId);
+    const member = members.find(({profileId}) => profileId === memberId);
+    if (!member) {
+      throw createNotFoundError('member', memberId);
+    }
+    const access = {role: member.role, permissions: member.permissions, ...patch};
+    if (access.role !== 'admin') {
+      assertNotLastAdmin(members, memberId);
+    }
+    await updateMemberAccess(transaction, {groupId, profileId: memberId}, access);
+    if (!isSameAccess(member, access)) {
+      await insertNotifications(transaction, {actorId, groupId, now: clock.getNow()}, [
+        {recipientId: memberId, event: {type: 'access_changed', ...access}},
+      ]);
+    }
+    return {...member, ...access};
+  });
 }

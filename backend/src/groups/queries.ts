@@ -1,4 +1,10 @@
-import type {CreateGroupRequest, Group, MembershipStatus} from '@tramline/domain';
+import {
+  buildGroupSearchText,
+  type Group,
+  type GroupInput,
+  type GroupSettings,
+  type MembershipStatus,
+} from '@tramline/domain';
 import type {Queryable} from '../database/database';
 
 export interface MembershipKey {
@@ -6,7 +12,10 @@ export interface MembershipKey {
   profileId: string;
 }
 
-export interface GroupAccess extends Omit<Group, 'memberCount' | 'membershipStatus'> {
+export interface GroupAccess extends Omit<
+  Group,
+  'memberCount' | 'requestCount' | 'membershipStatus'
+> {
   /** Null when the profile has never asked to join. */
   membershipStatus: MembershipStatus | null;
 }
@@ -19,16 +28,55 @@ const GROUP_COLUMNS_SQL = `
   coalesce(memberships.role, 'member') AS role,
   coalesce(memberships.permissions, '{}') AS permissions`;
 
+export const ACTIVE_MEMBERS_SQL = `
+  FROM memberships members WHERE members.group_id = groups.id AND members.status = 'active'`;
+
 export async function insertGroup(
   database: Queryable,
-  creatorId: string,
-  {name, city, timeZone}: CreateGroupRequest,
+  group: GroupInput & {createdBy: string; inviteCode: string},
 ): Promise<string> {
-  const [group] = await database.query<{id: string}>(
-    'INSERT INTO groups (name, city, time_zone, created_by) VALUES ($1, $2, $3, $4) RETURNING id',
-    [name, city, timeZone, creatorId],
+  const [row] = await database.query<{id: string}>(
+    `INSERT INTO groups
+       (name, city, search_text, time_zone, visibility, require_confirmation, created_by, invite_code)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING id`,
+    [
+      group.name,
+      group.city,
+      buildGroupSearchText(group),
+      group.timeZone,
+      group.visibility,
+      group.requireConfirmation,
+      group.createdBy,
+      group.inviteCode,
+    ],
   );
-  return group!.id;
+  return row!.id;
+}
+
+export async function updateGroup(
+  database: Queryable,
+  group: GroupSettings & {id: string},
+): Promise<void> {
+  await database.query(
+    `UPDATE groups
+     SET name = $2, city = $3, search_text = $4, time_zone = $5, visibility = $6,
+         require_confirmation = $7, max_booking_minutes = $8, max_active_bookings = $9,
+         cancel_cutoff_hours = $10, max_advance_days = $11
+     WHERE id = $1`,
+    [
+      group.id,
+      group.name,
+      group.city,
+      buildGroupSearchText(group),
+      group.timeZone,
+      group.visibility,
+      group.requireConfirmation,
+      group.maxBookingMinutes,
+      group.maxActiveBookings,
+      group.cancelCutoffHours,
+      group.maxAdvanceDays,
+    ],
+  );
 }
 
 export async function findGroupAccess(
@@ -46,12 +94,12 @@ export async function findGroupAccess(
 
 export function findGroupsByProfile(database: Queryable, profileId: string): Promise<Group[]> {
   return database.query<Group>(
-    `SELECT ${GROUP_COLUMNS_SQL},
-            (SELECT count(*) FROM memberships members
-             WHERE members.group_id = groups.id AND members.status = 'active') AS "memberCount"
+    `SELECT ${GROUP_COLUMNS_SQL}, (SELECT count(*) ${ACTIVE_MEMBERS_SQL}) AS "memberCount",
+            (SELECT count(*) FROM memberships requests
+             WHERE requests.group_id = groups.id AND requests.status = 'pending') AS "requestCount"
      FROM memberships JOIN groups ON groups.id = group_id
      WHERE profile_id = $1 AND status IN ('active', 'pending')
-     ORDER BY joined_at NULLS LAST, name`,
+     ORDER BY joined_at NULLS LAST, search_text`,
     [profileId],
   );
 }

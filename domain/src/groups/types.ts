@@ -1,9 +1,12 @@
 import type {Player, RegisteredPlayer} from '../common/types';
 
 export const PERMISSIONS = ['manage_members', 'manage_courts', 'manage_barrage'] as const;
+export const ROLES = ['member', 'admin'] as const;
+export const VISIBILITIES = ['public', 'private'] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];
-export type Role = 'admin' | 'member';
+export type Role = (typeof ROLES)[number];
+export type Visibility = (typeof VISIBILITIES)[number];
 export type MembershipStatus = 'pending' | 'active' | 'rejected' | 'removed';
 
 export interface MemberAccess {
@@ -22,7 +25,7 @@ export interface GroupSettings extends BookingRules {
   name: string;
   city: string;
   timeZone: string;
-  visibility: 'public' | 'private';
+  visibility: Visibility;
   requireConfirmation: boolean;
 }
 
@@ -31,6 +34,15 @@ export interface Group extends GroupSettings, MemberAccess {
   id: string;
   memberCount: number;
   membershipStatus: MembershipStatus;
+  /** The entry requests that the caller can decide. */
+  requestCount: number;
+}
+
+/** A group as a non-member sees it, in a search or behind an invite code. */
+export type GroupSummary = Pick<Group, 'id' | 'name' | 'city' | 'memberCount'>;
+
+export interface EntryRequest extends RegisteredPlayer {
+  requestedAt: string;
 }
 
 export interface Member extends RegisteredPlayer, MemberAccess {
@@ -45,5 +57,4 @@ export interface SelectablePlayer extends Player {
   matchCount: number;
 }
 
-// PLACEHOLDER
-export type GroupErrorCode = never;
+export type GroupErrorCode = 'last_admin' | 'request_not_pending' | 'invite_code_unknown';

@@ -1,1 +1,87 @@
-export const groupAdmin = {};
+export const groupAdmin = {
+  title: 'Manage group',
+  open: {
+    zero: 'Manage group',
+    one: 'Manage group, 1 entry request',
+    other: 'Manage group, %{count} entry requests',
+  },
+  requests: {
+    title: 'Entry requests',
+    emptyTitle: 'Nobody is waiting',
+    emptyMessage: 'Requests to join show up here.',
+    approve: 'Approve',
+    label: {
+      approve: 'Approve %{name}',
+      reject: 'Reject %{name}',
+    },
+    done: {
+      approve: '%{name} is now a member',
+      reject: 'Request from %{name} rejected',
+    },
+    rejectTitle: 'Reject %{name}?',
+    rejectMessage: "They're told that the request wasn't accepted, and can ask again.",
+    reject: 'Reject request',
+    showAll: 'Show all %{count} requests',
+    approveAll: 'Approve all',
+    approveAllTitle: 'Approve all requests?',
+    approveAllMessage: "They will see the group's members and matches, and can book its courts.",
+    approveCount: 'Approve %{count} players',
+    allApproved: 'Requests approved',
+  },
+  invite: {
+    share: 'Share',
+    shareLabel: 'Share invite code',
+    text: 'Join %{name} on Tramline with the invite code %{code}, or open %{link}',
+    replace: 'Replace invite code',
+    replaceHint: 'If the code reached the wrong people',
+    replaceTitle: 'Replace the invite code?',
+    replaceMessage: 'The current code and its link stop working. Members and entry requests stay.',
+    replaceConfirm: 'Replace code',
+    replaced: 'The new code is ready to share',
+  },
+  members: {
+    adminCount: {
+      one: '1 admin',
+      other: '%{count} admins',
+    },
+    role: 'Role',
+    adminHint: 'An admin has every permission, and changes roles and settings.',
+    ownDemotion: 'Only another admin can make you an admin again.',
+    adminOnly: 'Only an admin can remove another admin.',
+    permissions: 'Permissions',
+    saved: 'Access saved for %{name}',
+    remove: 'Remove from group',
+    removeTitle: 'Remove %{name}?',
+    removeMessage:
+      'Their upcoming bookings are cancelled, and their open barrage fixtures become walkovers. The matches they played stay.',
+    removeConfirm: 'Remove member',
+    removed: '%{name} is no longer a member',
+  },
+  permissions: {
+    manage_members: {
+      label: 'Manage members',
+      description: 'Answer requests, remove members',
+    },
+    manage_courts: {
+      label: 'Manage courts',
+      description: 'Edit and block courts, cancel bookings',
+    },
+    manage_barrage: {
+      label: 'Run the barrage',
+      description: 'Start and close seasons, settle results',
+    },
+  },
+  form: {
+    createTitle: 'New group',
+    editTitle: 'Group settings',
+    name: 'Group name',
+    nameInvalid: 'Enter a name of 2 to 60 characters.',
+    city: 'City',
+    cityInvalid: 'Enter the city where the group plays.',
+    visibility: 'Visibility',
+    results: 'Results',
+    usePhoneTimeZone: "Use this phone's time zone (%{timeZone})",
+    timeZoneInvalid: "We don't know this time zone. Enter one such as Europe/Lisbon.",
+    saved: 'Group settings saved',
+  },
+};

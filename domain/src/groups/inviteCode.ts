@@ -1,0 +1,30 @@
+import {z} from 'zod';
+
+/** Without 0, O, 1, I and L, which are misread for each other. */
+export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const INVITE_CODE_LENGTH = 8;
+
+// Whitespace, and the hyphen with the dashes that keyboards substitute for it.
+const SEPARATORS = /[\s\u2010-\u2015-]/g;
+
+export function normalizeInviteCode(text: string): string {
+  return text.replace(SEPARATORS, '').toUpperCase();
+}
+
+export function formatInviteCode(code: string): string {
+  return `${code.slice(0, INVITE_CODE_LENGTH / 2)} ${code.slice(INVITE_CODE_LENGTH / 2)}`;
+}
+
+export function buildInviteLink(code: string): string {
+  return `tramline://invite/${code}`;
+}
+
+export const inviteSchema = z.object({
+  code: z
+    .string()
+    .overwrite(normalizeInviteCode)
+    .length(INVITE_CODE_LENGTH)
+    .regex(/^[A-Z0-9]*$/, 'must contain only letters and digits'),
+});
+
+export type Invite = z.infer<typeof inviteSchema>;

@@ -1,0 +1,56 @@
+import type {EntryRequest, Group, GroupSummary, Invite, List} from '@tramline/domain';
+import {api} from '../api';
+import type {MemberKey} from './groups';
+
+export type RequestDecision = 'approve' | 'reject';
+
+const entryRequestsApi = api.injectEndpoints({
+  endpoints: build => ({
+    requestMembership: build.mutation<null, string>({
+      query: groupId => ({method: 'POST', path: `/groups/${groupId}/requests`}),
+      invalidatesTags: ['Group'],
+    }),
+    withdrawRequest: build.mutation<null, string>({
+      query: groupId => ({method: 'DELETE', path: `/groups/${groupId}/requests`}),
+      invalidatesTags: ['Group'],
+    }),
+    getEntryRequests: build.query<List<EntryRequest>, string>({
+      query: groupId => ({path: `/groups/${groupId}/requests`}),
+      providesTags: ['Group'],
+    }),
+    decideRequest: build.mutation<null, MemberKey & {decision: RequestDecision}>({
+      query: ({groupId, profileId, decision}) => ({
+        method: 'POST',
+        path: `/groups/${groupId}/requests/${profileId}/${decision}`,
+      }),
+      invalidatesTags: ['Group'],
+    }),
+    getInvite: build.query<Invite, string>({
+      query: groupId => ({path: `/groups/${groupId}/invite`}),
+      providesTags: ['Group'],
+    }),
+    replaceInvite: build.mutation<Invite, string>({
+      query: groupId => ({method: 'POST', path: `/groups/${groupId}/invite/replace`}),
+      invalidatesTags: ['Group'],
+    }),
+    getInvitingGroup: build.query<GroupSummary, Invite>({
+      query: invite => ({path: '/invites/group', query: invite}),
+      providesTags: ['Group'],
+    }),
+    acceptInvite: build.mutation<Group, Invite>({
+      query: body => ({method: 'POST', path: '/invites/accept', body}),
+      invalidatesTags: ['Group'],
+    }),
+  }),
+});
+
+export const {
+  useRequestMembershipMutation,
+  useWithdrawRequestMutation,
+  useGetEntryRequestsQuery,
+  useDecideRequestMutation,
+  useGetInviteQuery,
+  useReplaceInviteMutation,
+  useGetInvitingGroupQuery,
+  useAcceptInviteMutation,
+} = entryRequestsApi;
