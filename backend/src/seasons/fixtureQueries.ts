@@ -1,0 +1,78 @@
+import type {FixtureSummary, Pairing} from '@tramline/domain';
+import type {Queryable} from '../database/database';
+
+export interface FixtureState extends FixtureSummary {
+  matchId: string | null;
+  walkoverWinnerId: string | null;
+  /** Those of `playerIds` who have not been withdrawn. */
+  remainingPlayerIds: string[];
+}
+
+/** The columns of a `FixtureSummary`, for a query that joins `fixtures` and `seasons`. */
+export const FIXTURE_SUMMARY_COLUMNS_SQL = `
+  fixtures.id, seasons.group_id AS "groupId", seasons.id AS "seasonId",
+  seasons.name AS "seasonName", seasons.status AS "seasonStatus",
+  fixtures.division_rank AS "divisionRank", ARRAY[player1_id, player2_id] AS "playerIds"`;
+
+export async function findFixtureSummary(
+  database: Queryable,
+  fixtureId: string,
+): Promise<FixtureSummary | undefined> {
+  const [fixture] = await database.query<FixtureSummary>(
+    `SELECT ${FIXTURE_SUMMARY_COLUMNS_SQL}
+     FROM fixtures JOIN seasons ON seasons.id = season_id WHERE fixtures.id = $1`,
+    [fixtureId],
+  );
+  return fixture;
+}
+
+export async function findFixtureState(
+  database: Queryable,
+  fixtureId: string,
+): Promise<FixtureState | undefined> {
+  const [fixture] = await database.query<FixtureState>(
+    `SELECT ${FIXTURE_SUMMARY_COLUMNS_SQL}, walkover_winner_id AS "walkoverWinnerId",
+       (SELECT id FROM matches WHERE fixture_id = fixtures.id) AS "matchId",
+       ARRAY(
+         SELECT profile_id FROM division_entries
+         WHERE season_id = seasons.id AND profile_id IN (player1_id, player2_id) AND NOT is_withdrawn
+       ) AS "remainingPlayerIds"
+     FROM fixtures JOIN seasons ON seasons.id = season_id WHERE fixtures.id = $1`,
+    [fixtureId],
+  );
+  return fixture;
+}
+
+export async function insertFixtures(
+  transaction: Queryable,
+  seasonId: string,
+  pairings: Pairing[],
+): Promise<void> {
+  await transaction.query(
+    `INSERT INTO fixtures (season_id, division_rank, round, player1_id, player2_id)
+     SELECT $1, * FROM json_to_recordset($2)
+       AS pairing ("divisionRank" smallint, round smallint, "player1Id" uuid, "player2Id" uuid)`,
+    [seasonId, JSON.stringify(pairings)],
+  );
+}
+
+export async function updateWalkoverWinner(
+  transaction: Queryable,
+  fixtureId: string,
+  winnerId: string | null,
+): Promise<void> {
+  await transaction.query('UPDATE fixtures SET walkover_winner_id = $2 WHERE id = $1', [
+    fixtureId,
+    winnerId,
+  ]);
+}
+
+/** The matches remain, as ordinary group matches. */
+export async function unlinkFixtureMatches(
+  transaction: Queryable,
+  fixtureIds: string[],
+): Promise<void> {
+  await transaction.query('UPDATE matches SET fixture_id = NULL WHERE fixture_id = ANY ($1)', [
+    fixtureIds,
+  ]);
+}

@@ -1,0 +1,76 @@
+import {
+  countResults,
+  findPlayerDivision,
+  type FixtureSummary,
+  type OpenFixture,
+  type OwnDivision,
+  type Season,
+  type SeasonSummary,
+} from '@tramline/domain';
+import type {Context} from '../context';
+import {requireMembership} from '../groups/accessService';
+import type {MembershipKey} from '../groups/queries';
+import {
+  requireFixture,
+  requireSeason,
+  type FixtureCaller,
+  type SeasonCaller,
+} from './accessService';
+import {findActiveSeasonIds, findOpenFixtures} from './playerQueries';
+import {findSeasonsByGroup} from './queries';
+
+export async function listSeasons(
+  {database}: Context,
+  caller: MembershipKey,
+): Promise<SeasonSummary[]> {
+  await requireMembership(database, caller);
+  return findSeasonsByGroup(database, caller.groupId);
+}
+
+export async function getSeason(
+  {database}: Context,
+  {seasonId, profileId}: SeasonCaller,
+): Promise<Season> {
+  const season = await requireSeason(database, seasonId);
+  await requireMembership(database, {groupId: season.groupId, profileId});
+  return season;
+}
+
+/** Like its match, a fixture can be read by its players after they have left the group. */
+export async function getFixture(
+  {database}: Context,
+  {fixtureId, profileId}: FixtureCaller,
+): Promise<FixtureSummary> {
+  const fixture = await requireFixture(database, fixtureId);
+  if (!fixture.playerIds.includes(profileId)) {
+    await requireMembership(database, {groupId: fixture.groupId, profileId});
+  }
+  return fixture;
+}
+
+export function listOpenFixtures({database}: Context, profileId: string): Promise<OpenFixture[]> {
+  return findOpenFixtures(database, profileId);
+}
+
+function buildOwnDivision(season: Season, profileId: string): OwnDivision {
+  const division = findPlayerDivision(season, profileId)!;
+  const standing = division.standings.find(({player}) => player.profileId === profileId)!;
+  return {
+    groupId: season.groupId,
+    seasonId: season.id,
+    seasonName: season.name,
+    rank: division.rank,
+    name: division.name,
+    points: standing.points,
+    standingRank: countResults(division.fixtures) > 0 ? standing.rank : null,
+  };
+}
+
+export async function listOwnDivisions(
+  {database}: Context,
+  profileId: string,
+): Promise<OwnDivision[]> {
+  const seasonIds = await findActiveSeasonIds(database, profileId);
+  const seasons = await Promise.all(seasonIds.map(seasonId => requireSeason(database, seasonId)));
+  return seasons.map(season => buildOwnDivision(season, profileId));
+}

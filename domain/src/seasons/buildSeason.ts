@@ -1,0 +1,67 @@
+import type {RegisteredPlayer} from '../common/types';
+import {listMovementZones} from './movement';
+import {computeSortedTotals} from './standings';
+import type {Division, Fixture, FixtureRecord, FixtureStatus, Season, SeasonRecord} from './types';
+
+/** For API clients. The app translates the rank instead. */
+export function getDivisionName(rank: number): string {
+  return `Division ${rank}`;
+}
+
+function getFixtureStatus({walkoverWinnerId, match}: FixtureRecord): FixtureStatus {
+  if (walkoverWinnerId) {
+    return 'walkover';
+  }
+  return match ? 'played' : 'open';
+}
+
+function getWinnerId({
+  player1Id,
+  player2Id,
+  walkoverWinnerId,
+  match,
+}: FixtureRecord): string | null {
+  if (match?.status === 'confirmed') {
+    return match.winnerSide === match.player1Side ? player1Id : player2Id;
+  }
+  return walkoverWinnerId;
+}
+
+function buildFixture(record: FixtureRecord, playersById: Map<string, RegisteredPlayer>): Fixture {
+  return {
+    id: record.id,
+    divisionRank: record.divisionRank,
+    round: record.round,
+    player1: playersById.get(record.player1Id)!,
+    player2: playersById.get(record.player2Id)!,
+    status: getFixtureStatus(record),
+    winnerId: getWinnerId(record),
+    matchId: record.match?.id ?? null,
+    match: record.match,
+  };
+}
+
+function buildDivision(season: SeasonRecord, rank: number): Division {
+  const entries = season.entries.filter(entry => entry.divisionRank === rank);
+  const playersById = new Map(entries.map(({player}) => [player.profileId, player]));
+  const fixtures = season.fixtures
+    .filter(record => record.divisionRank === rank)
+    .map(record => buildFixture(record, playersById));
+
+  const zones = listMovementZones(season, rank, entries.length);
+  const standings = computeSortedTotals(season, entries, fixtures).map((totals, index) => {
+    const movementZone = totals.isWithdrawn ? null : zones[index]!;
+    const movement = season.status === 'closed' ? movementZone : null;
+    return {rank: index + 1, ...totals, movementZone, movement};
+  });
+  return {rank, name: getDivisionName(rank), standings, fixtures};
+}
+
+/** Derives every division's standings from its fixtures. */
+export function buildSeason(record: SeasonRecord): Season {
+  const {entries: _entries, fixtures: _fixtures, ...summary} = record;
+  const divisions = Array.from({length: record.divisionCount}, (_, index) =>
+    buildDivision(record, index + 1),
+  );
+  return {...summary, divisions};
+}
