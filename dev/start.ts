@@ -7,6 +7,7 @@ import {createDevContext} from './context';
 import {createDatabaseIfMissing, DEV_DATABASE_URL} from './database';
 import {TEST_LOGIN} from './seed/logins';
 import {seedDatabase} from './seed/seedDatabase';
+import {createFakeMailer} from './stand-ins/fakeMailer';
 
 const METRO_PORT = 8081;
 
@@ -21,7 +22,7 @@ async function prepareDatabase(): Promise<void> {
 }
 
 async function startApi(): Promise<string> {
-  const context = createDevContext(DEV_DATABASE_URL);
+  const context = createDevContext(DEV_DATABASE_URL, createFakeMailer(console.log));
   const profiles = await context.database.query('SELECT id FROM profiles LIMIT 1');
   if (profiles.length === 0) {
     console.log('Seeding the empty database…');
@@ -59,6 +60,7 @@ Tramline is running.
   API      ${apiUrl}
   Metro    ${metroUrl}
   Sign in  ${TEST_LOGIN.email} / ${TEST_LOGIN.password}
+Password reset codes are printed here instead of being e-mailed.
 `);
 }
 

@@ -1,5 +1,6 @@
 import type {Logger} from 'pino';
 import type {Database} from './database/database';
+import type {Mailer} from './mail/mailer';
 import type {PushSender} from './notifications/pushSender';
 
 export interface Clock {
@@ -11,6 +12,7 @@ export interface Context {
   database: Database;
   clock: Clock;
   logger: Logger;
+  mailer: Mailer;
   pushSender: PushSender;
 }
 

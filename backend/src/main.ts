@@ -3,6 +3,7 @@ import {parseConfig} from './config';
 import {systemClock} from './context';
 import {createDatabase} from './database/database';
 import {applyMigrations} from './database/migrate';
+import {createSmtpMailer} from './mail/smtpMailer';
 import {disabledPushSender} from './notifications/pushSender';
 import {startServer} from './server';
 
@@ -12,8 +13,9 @@ async function main(): Promise<void> {
   await applyMigrations(config.DATABASE_URL);
 
   const database = createDatabase(config.DATABASE_URL, logger);
+  const mailer = createSmtpMailer(config.SMTP_URL, config.MAIL_FROM);
   const server = await startServer(
-    {database, clock: systemClock, logger, pushSender: disabledPushSender},
+    {database, clock: systemClock, logger, mailer, pushSender: disabledPushSender},
     config,
   );
   process.once('SIGTERM', server.stop);

@@ -1,4 +1,5 @@
 import {describeContract} from '../testing/describeContract';
+import {createPendingMatch, parseSets} from '../testing/matchFixtures';
 
 describeContract(server => {
   it('starts a new account without a name, at level 3.5', async () => {
@@ -37,5 +38,40 @@ describeContract(server => {
 
   it('returns 401 for an unknown access token', async () => {
     expect((await server.createClient('unknown').get('/me')).status).toBe(401);
+  });
+
+  it.each([
+    [{password: 'forehand1'}, 204],
+    [{password: 'backhand2'}, 422],
+    [undefined, 422],
+  ])('answers DELETE /me with the body %j with %i', async (body, expectedStatus) => {
+    const user = await server.createUser();
+
+    expect((await user.delete('/me', body)).status).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['/auth/signin', 401],
+    ['/auth/refresh', 401],
+    ['/auth/signup', 201],
+  ])('answers %s for a deleted account with %i', async (path, expectedStatus) => {
+    const user = await server.createUser();
+    const {email, password, session} = user;
+    await user.delete('/me', {password});
+
+    const response = await server.createClient().post(path, {email, password, ...session});
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it("keeps a deleted player's match, without the name, for the opponent", async () => {
+    const {author, opponent, path} = await createPendingMatch(server);
+
+    await author.delete('/me', {password: author.password});
+
+    expect((await opponent.get(path)).body).toMatchObject({
+      players: [{displayName: 'Deleted player', level: null}, {displayName: 'Tom Berg'}],
+      sets: parseSets('6-4 6-3'),
+    });
   });
 });

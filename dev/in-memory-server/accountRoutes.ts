@@ -1,13 +1,21 @@
 import {randomUUID} from 'node:crypto';
 import {
+  accountDeletionSchema,
   DEFAULT_LEVEL,
+  DELETED_PLAYER_NAME,
+  EXPIRED_CODE_VIOLATION,
+  passwordResetSchema,
   profilePatchSchema,
   refreshTokenSchema,
+  computeResetCodeExpiry,
+  resetCodeRequestSchema,
   signInSchema,
   signUpSchema,
+  validateResetAttempt,
   type Session,
 } from '@tramline/domain';
-import {HttpError} from '../../backend/src/http/errors';
+import {generateResetCode} from '../../backend/src/auth/generateResetCode';
+import {assertNoViolations, createViolationError, HttpError} from '../../backend/src/http/errors';
 import type {Routes, ServerState, StoredAccount} from './types';
 
 /** An account's tokens are fixed and never expire. */
@@ -34,6 +42,20 @@ export function findAccountByEmail(
   email: string,
 ): StoredAccount | undefined {
   return [...accounts.values()].find(account => account.profile.email === email);
+}
+
+export function getLastResetCode(state: ServerState, email: string): string | undefined {
+  return findAccountByEmail(state, email)?.resetCode?.code;
+}
+
+function eraseAccount({accounts, groups, matches}: ServerState, profileId: string): void {
+  accounts.delete(profileId);
+  groups.forEach(group => group.statusByProfileId.delete(profileId));
+  for (const player of [...matches.values()].flatMap(match => match.players)) {
+    if (player.profileId === profileId) {
+      Object.assign(player, {displayName: DELETED_PLAYER_NAME, level: null});
+    }
+  }
 }
 
 export function createAccountRoutes(state: ServerState): Routes {
@@ -76,6 +98,29 @@ export function createAccountRoutes(state: ServerState): Routes {
 
     'POST /auth/signout': () => ({status: 204}),
 
+    'POST /auth/forgot': ({body}) => {
+      const account = findAccountByEmail(state, resetCodeRequestSchema.parse(body).email);
+      if (account) {
+        const expiresAt = computeResetCodeExpiry(new Date());
+        account.resetCode = {code: generateResetCode(), attemptCount: 0, expiresAt};
+      }
+      return {status: 202};
+    },
+
+    'POST /auth/reset': ({body}) => {
+      const {email, code, password} = passwordResetSchema.parse(body);
+      const account = findAccountByEmail(state, email);
+      const resetCode = account?.resetCode;
+      if (!resetCode || resetCode.expiresAt <= new Date()) {
+        throw createViolationError([EXPIRED_CODE_VIOLATION]);
+      }
+      resetCode.attemptCount += 1;
+      assertNoViolations(validateResetAttempt(resetCode.attemptCount, resetCode.code === code));
+      account.password = password;
+      account.resetCode = undefined;
+      return {status: 204};
+    },
+
     'GET /me': ({profileId}) => ({status: 200, body: state.accounts.get(profileId)!.profile}),
 
     'PATCH /me': ({profileId, body}) => {
@@ -85,6 +130,14 @@ export function createAccountRoutes(state: ServerState): Routes {
       );
       profile.level = profile.startingLevel;
       return {status: 200, body: profile};
+    },
+
+    'DELETE /me': ({profileId, body}) => {
+      if (accountDeletionSchema.parse(body).password !== state.accounts.get(profileId)!.password) {
+        throw new HttpError(422, 'wrong_password', 'password does not match the account');
+      }
+      eraseAccount(state, profileId);
+      return {status: 204};
     },
   };
 }

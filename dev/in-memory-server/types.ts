@@ -3,6 +3,8 @@ import type {Group, Match, MembershipStatus, Profile} from '@tramline/domain';
 export interface StoredAccount {
   profile: Profile;
   password: string;
+  /** The last code sent, until it is used. */
+  resetCode?: {code: string; attemptCount: number; expiresAt: Date};
 }
 
 export interface StoredGroup extends Pick<

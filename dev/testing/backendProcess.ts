@@ -10,6 +10,7 @@ import {
   runMaintenanceQuery,
 } from '../database';
 import {seedDatabase} from '../seed/seedDatabase';
+import {startMailbox} from './mailbox';
 
 const databasePrefix = `tramline_test_${crypto.randomUUID().slice(0, 8)}`;
 
@@ -37,7 +38,8 @@ async function main() {
     await seedDatabase(context);
   }
   server = await startServer(context, LOOPBACK_HTTP_CONFIG);
-  process.send({apiUrl: `http://127.0.0.1:${server.port}`, databasePrefix});
+  const mailboxUrl = await startMailbox(context.mailer);
+  process.send({apiUrl: `http://127.0.0.1:${server.port}`, mailboxUrl, databasePrefix});
 }
 
 process.once('disconnect', () => dropDatabasesAndExit(0));

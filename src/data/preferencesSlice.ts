@@ -1,6 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {MatchFormat, Scoring} from '@tramline/domain';
-import type {Language} from '@/i18n';
+import type {Language, MatchFormat, Scoring} from '@tramline/domain';
 import type {ThemeName} from '@/theme';
 import {sessionEnded} from './session/sessionSlice';
 

@@ -1,13 +1,10 @@
-import type {RequestError} from '@tramline/domain';
+import {LANGUAGES, type Language, type RequestError} from '@tramline/domain';
 import {I18n, type TranslateOptions} from 'i18n-js';
 import moment from 'moment';
 import 'moment/locale/pt-br';
 import {findBestLanguageTag} from 'react-native-localize';
 import {en} from './en';
 import {pt} from './pt';
-
-export const LANGUAGES = ['en', 'pt'] as const;
-export type Language = (typeof LANGUAGES)[number];
 
 /** The dotted paths to the strings of `Tree`. An object with plural forms counts as one string. */
 type KeyPath<Tree> = {
@@ -27,9 +24,16 @@ export function setLanguage(language: Language): void {
   moment.locale(MOMENT_LOCALES[language]);
 }
 
+function parseLanguage(languageTag?: string): Language {
+  return LANGUAGES.find(language => language === languageTag) ?? 'en';
+}
+
+export function getLanguage(): Language {
+  return parseLanguage(i18n.locale);
+}
+
 export function getPhoneLanguage(): Language {
-  const bestTag = findBestLanguageTag(LANGUAGES)?.languageTag;
-  return LANGUAGES.find(language => language === bestTag) ?? 'en';
+  return parseLanguage(findBestLanguageTag(LANGUAGES)?.languageTag);
 }
 
 export function translate(key: TranslationKey, values?: TranslateOptions): string {

@@ -24,3 +24,28 @@ export async function findAccountByEmail(
   );
   return account;
 }
+
+/** Returns false if the account has been deleted, or its password changed, since it was read. */
+export async function lockUnchangedAccount(
+  transaction: Queryable,
+  {profileId, passwordHash}: Account,
+): Promise<boolean> {
+  const rows = await transaction.query(
+    'SELECT FROM accounts WHERE profile_id = $1 AND password_hash = $2 FOR SHARE',
+    [profileId, passwordHash],
+  );
+  return rows.length > 0;
+}
+
+/** Returns the account's profile id, or undefined when `email` has no account. */
+export async function updatePasswordHash(
+  database: Queryable,
+  email: string,
+  passwordHash: string,
+): Promise<string | undefined> {
+  const [account] = await database.query<{profileId: string}>(
+    'UPDATE accounts SET password_hash = $2 WHERE email = $1 RETURNING profile_id AS "profileId"',
+    [email, passwordHash],
+  );
+  return account?.profileId;
+}

@@ -1,6 +1,13 @@
-import {refreshTokenSchema, signInSchema, signUpSchema} from '@tramline/domain';
+import {
+  passwordResetSchema,
+  refreshTokenSchema,
+  resetCodeRequestSchema,
+  signInSchema,
+  signUpSchema,
+} from '@tramline/domain';
 import {Router} from 'express';
 import type {Context} from '../context';
+import {resetPassword, sendResetCode} from './passwordResetService';
 import {signIn, signUp} from './service';
 import {endSession, refreshSession} from './sessionService';
 
@@ -23,6 +30,16 @@ export function createAuthRouter(context: Context): Router {
   router.post('/auth/signout', async (request, response) => {
     const {refreshToken} = refreshTokenSchema.parse(request.body);
     await endSession(context, refreshToken);
+    response.status(204).end();
+  });
+
+  router.post('/auth/forgot', async (request, response) => {
+    await sendResetCode(context, resetCodeRequestSchema.parse(request.body));
+    response.status(202).end();
+  });
+
+  router.post('/auth/reset', async (request, response) => {
+    await resetPassword(context, passwordResetSchema.parse(request.body));
     response.status(204).end();
   });
 

@@ -4,11 +4,11 @@ import {isConstraintViolation} from '../database/errors';
 import {HttpError} from '../http/errors';
 import {insertProfile} from '../profiles/queries';
 import {clearAttempts, recordAttempt, type AttemptPolicy} from './attemptService';
-import {findAccountByEmail, insertAccount} from './queries';
+import {findAccountByEmail, insertAccount, lockUnchangedAccount, type Account} from './queries';
 import {hashPassword, verifyPassword} from './secrets';
 import {startSession} from './sessionService';
 
-const SIGN_IN_POLICY: AttemptPolicy = {
+export const SIGN_IN_POLICY: AttemptPolicy = {
   kind: 'sign_in',
   limits: [{maxCount: 10, windowMinutes: 15}],
 };
@@ -32,13 +32,28 @@ export async function signUp(
   }
 }
 
-export async function signIn(context: Context, {email, password}: Credentials): Promise<Session> {
+/** Returns undefined for wrong credentials, which count toward the address's limit. */
+export async function verifyCredentials(
+  context: Context,
+  {email, password}: Credentials,
+): Promise<Account | undefined> {
   // The attempt is recorded before the password is checked, so that parallel guesses count too.
   await recordAttempt(context, SIGN_IN_POLICY, email);
   const account = await findAccountByEmail(context.database, email);
   if (!account || !(await verifyPassword(account.passwordHash, password))) {
-    throw new HttpError(401, 'invalid_credentials', 'email and password match no account');
+    return undefined;
   }
   await clearAttempts(context.database, SIGN_IN_POLICY, email);
-  return startSession(context.database, account.profileId, context.clock.getNow());
+  return account;
+}
+
+export async function signIn(context: Context, credentials: Credentials): Promise<Session> {
+  const account = await verifyCredentials(context, credentials);
+  return context.database.runTransaction(async transaction => {
+    // Without the lock, a session could start after a parallel reset or deletion has ended them all.
+    if (!account || !(await lockUnchangedAccount(transaction, account))) {
+      throw new HttpError(401, 'invalid_credentials', 'email and password match no account');
+    }
+    return startSession(transaction, account.profileId, context.clock.getNow());
+  });
 }

@@ -83,6 +83,10 @@ export async function deleteSession(database: Queryable, refreshTokenHash: Buffe
   );
 }
 
+export async function deleteAllSessions(database: Queryable, profileId: string): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE profile_id = $1', [profileId]);
+}
+
 export async function deleteExpiredSessions(database: Queryable, now: Date): Promise<void> {
   await database.query('DELETE FROM sessions WHERE refresh_expires_at <= $1', [now]);
 }

@@ -1,1 +1,2 @@
+export * from './passwordReset';
 export * from './schemas';

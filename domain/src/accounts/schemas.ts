@@ -8,7 +8,19 @@ export const DEFAULT_LEVEL = 3.5;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-export type AccountErrorCode = 'email_taken' | 'invalid_credentials' | 'starting_level_locked';
+export const DELETED_PLAYER_NAME = 'Deleted player';
+export const LANGUAGES = ['en', 'pt'] as const;
+
+export type AccountErrorCode =
+  | 'email_taken'
+  | 'invalid_credentials'
+  | 'wrong_password'
+  | 'reset_code_wrong'
+  | 'reset_code_expired'
+  | 'reset_code_locked'
+  | 'photo_unreadable'
+  | 'photo_too_large'
+  | 'starting_level_locked';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
@@ -23,6 +35,7 @@ export const newPasswordSchema = existingPasswordSchema
 export const signUpSchema = z.object({email: emailSchema, password: newPasswordSchema});
 export const signInSchema = z.object({email: emailSchema, password: existingPasswordSchema});
 export const refreshTokenSchema = z.object({refreshToken: z.string().min(1).max(200)});
+export const accountDeletionSchema = z.object({password: existingPasswordSchema});
 
 export const profileInputSchema = z.object({
   displayName: createTextSchema(2, MAX_NAME_LENGTH),
@@ -32,6 +45,8 @@ export const profileInputSchema = z.object({
 export const profilePatchSchema = profileInputSchema.partial();
 
 export type Credentials = z.infer<typeof signInSchema>;
+export type AccountDeletion = z.infer<typeof accountDeletionSchema>;
+export type Language = (typeof LANGUAGES)[number];
 export type ProfileInput = z.infer<typeof profileInputSchema>;
 export type ProfilePatch = z.infer<typeof profilePatchSchema>;
 export type Hand = ProfileInput['hand'];

@@ -12,10 +12,40 @@ export const auth = {
   newHere: 'New here?',
   haveAccount: 'Already have an account?',
   dataUse: 'Your data is used only to run Tramline, and you can delete it at any time.',
+  forgot: {
+    link: 'Forgot password?',
+    title: 'Reset password',
+    step: 'Step %{step} of 2',
+    heading: 'Get back on court',
+    message: "Enter your account's e-mail and we'll send you a six-digit code.",
+    send: 'Send code',
+    haveCode: 'I already have a code',
+    tooManyCodes: "You've asked for several codes. Use the newest one, or try again later.",
+  },
+  reset: {
+    heading: 'Check your e-mail',
+    message:
+      "If this address has an account, we've sent it a code that works for %{minutes} minutes.",
+    code: 'Six-digit code',
+    codeInvalid: 'Enter the six digits from the e-mail.',
+    password: 'New password',
+    noMail: 'No e-mail? Look in your spam folder too.',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in %{seconds} s',
+    resent: 'New code sent. The earlier one no longer works.',
+    submit: 'Change password',
+    done: 'Password changed. Sign in with the new one.',
+  },
 };
 
 export const authErrors = {
   starting_level_locked: 'Your matches set your level now, so the starting level stays as it is.',
   email_taken: 'That e-mail already has an account. Sign in instead.',
   invalid_credentials: "That e-mail and password don't match.",
+  wrong_password: "That isn't your password.",
+  reset_code_wrong: "That code isn't right. Use the one in the newest e-mail.",
+  reset_code_expired: 'That code has expired or was already used. Send a new one.',
+  reset_code_locked: 'Too many wrong tries locked this code. Send a new one.',
+  photo_unreadable: "We can't read that picture. Choose another one.",
+  photo_too_large: 'That picture is too large. Choose a smaller one.',
 };

@@ -4,6 +4,23 @@ export const profile = {
   editTitle: 'Edit profile',
   saveAndContinue: 'Save and continue',
   useAnotherAccount: 'Use another account',
+  photo: {
+    title: 'Profile photo',
+    sources: {camera: 'Take a photo', gallery: 'Choose a photo'},
+    change: 'Change photo',
+    remove: 'Remove photo',
+    failures: {
+      cancelled: 'No photo chosen',
+      permission: 'Tramline has no access',
+      camera_unavailable: "The camera isn't available",
+      others: "That photo didn't open",
+    },
+    accessHint:
+      "You can allow the camera and photos in your phone's settings, or skip this for now.",
+    openSettings: 'Open settings',
+    skip: 'Skip',
+    uploadFailed: "Your profile is saved, but the photo didn't upload.",
+  },
   name: 'Name',
   nameInvalid: 'Enter a name of 2 to 40 characters.',
   hand: 'Playing hand',

@@ -6,6 +6,23 @@ export const profile: typeof en.profile = {
   editTitle: 'Editar perfil',
   saveAndContinue: 'Salvar e continuar',
   useAnotherAccount: 'Usar outra conta',
+  photo: {
+    title: 'Foto do perfil',
+    sources: {camera: 'Tirar foto', gallery: 'Escolher foto'},
+    change: 'Trocar foto',
+    remove: 'Remover foto',
+    failures: {
+      cancelled: 'Nenhuma foto escolhida',
+      permission: 'O Tramline não tem acesso',
+      camera_unavailable: 'A câmera não está disponível',
+      others: 'Essa foto não abriu',
+    },
+    accessHint:
+      'Você pode liberar a câmera e as fotos nos ajustes do celular, ou pular por enquanto.',
+    openSettings: 'Abrir ajustes',
+    skip: 'Pular',
+    uploadFailed: 'Seu perfil foi salvo, mas a foto não foi enviada.',
+  },
   name: 'Nome',
   nameInvalid: 'Digite um nome de 2 a 40 caracteres.',
   hand: 'Mão dominante',
