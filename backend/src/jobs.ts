@@ -1,5 +1,6 @@
 import {setTimeout} from 'node:timers/promises';
 import {purgeExpiredAttempts} from './auth/attemptService';
+import {purgeExpiredResetCodes} from './auth/passwordResetService';
 import {purgeExpiredSessions} from './auth/sessionService';
 import type {Context} from './context';
 import {confirmOverdueMatches} from './matches/confirmationService';
@@ -16,6 +17,7 @@ const JOBS: Job[] = [
   {task: deliverDuePushes, intervalMs: 5_000},
   {task: purgeExpiredSessions, intervalMs: 60_000},
   {task: purgeExpiredAttempts, intervalMs: 60_000},
+  {task: purgeExpiredResetCodes, intervalMs: 60_000},
 ];
 
 async function repeatJob(

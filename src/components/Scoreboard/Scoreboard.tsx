@@ -5,6 +5,7 @@ import {
   getSetKind,
   getSidePlayers,
   type Match,
+  type Score,
   type Side,
 } from '@tramline/domain';
 import type {ReactNode} from 'react';
@@ -18,7 +19,7 @@ import {APPEARANCES, styles} from './styles';
 const MAX_LARGE_SET_COUNT = 3;
 
 interface ScoreboardProps {
-  match: Match;
+  match: Score & Pick<Match, 'players'> & {winnerSide: Side | null};
   firstSide: Side;
   isOnCourt?: boolean;
 }

@@ -41,7 +41,7 @@ function RejectionNotice({entry, error}: {entry: QueueEntry; error: RequestError
             onPress={viewModel.discardSheet.open}
             style={styles.action}
           />
-          {entry.operation === 'save' && (
+          {entry.operation === 'save' && error.code !== 'match_frozen' && (
             <Button
               label={translate('matchDetail.fixMatch')}
               onPress={viewModel.reopenForm}
