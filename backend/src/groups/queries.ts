@@ -14,7 +14,7 @@ export interface MembershipKey {
 
 export interface GroupAccess extends Omit<
   Group,
-  'memberCount' | 'requestCount' | 'membershipStatus'
+  'memberCount' | 'adminCount' | 'requestCount' | 'membershipStatus'
 > {
   /** Null when the profile has never asked to join. */
   membershipStatus: MembershipStatus | null;
@@ -95,6 +95,7 @@ export async function findGroupAccess(
 export function findGroupsByProfile(database: Queryable, profileId: string): Promise<Group[]> {
   return database.query<Group>(
     `SELECT ${GROUP_COLUMNS_SQL}, (SELECT count(*) ${ACTIVE_MEMBERS_SQL}) AS "memberCount",
+            (SELECT count(*) ${ACTIVE_MEMBERS_SQL} AND members.role = 'admin') AS "adminCount",
             (SELECT count(*) FROM memberships requests
              WHERE requests.group_id = groups.id AND requests.status = 'pending') AS "requestCount"
      FROM memberships JOIN groups ON groups.id = group_id

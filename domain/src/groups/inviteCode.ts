@@ -3,12 +3,15 @@ import {z} from 'zod';
 /** Without 0, O, 1, I and L, which are misread for each other. */
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
+const INVITE_LINK_PREFIX = 'tramline://invite/';
 
 // Whitespace, and the hyphen with the dashes that keyboards substitute for it.
 const SEPARATORS = /[\s\u2010-\u2015-]/g;
 
-export function normalizeInviteCode(text: string): string {
-  return text.replace(SEPARATORS, '').toUpperCase();
+/** Also accepts a pasted invite message, which ends with the link. */
+function normalizeInviteCode(text: string): string {
+  const code = text.split(INVITE_LINK_PREFIX).pop()!;
+  return code.replace(SEPARATORS, '').toUpperCase();
 }
 
 export function formatInviteCode(code: string): string {
@@ -16,7 +19,7 @@ export function formatInviteCode(code: string): string {
 }
 
 export function buildInviteLink(code: string): string {
-  return `tramline://invite/${code}`;
+  return INVITE_LINK_PREFIX + code;
 }
 
 export const inviteSchema = z.object({

@@ -33,6 +33,7 @@ export interface GroupSettings extends BookingRules {
 export interface Group extends GroupSettings, MemberAccess {
   id: string;
   memberCount: number;
+  adminCount: number;
   membershipStatus: MembershipStatus;
   /** The entry requests that the caller can decide. */
   requestCount: number;

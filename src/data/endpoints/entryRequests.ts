@@ -2,7 +2,7 @@ import type {EntryRequest, Group, GroupSummary, Invite, List} from '@tramline/do
 import {api} from '../api';
 import type {MemberKey} from './groups';
 
-export type RequestDecision = 'approve' | 'reject';
+type RequestDecision = 'approve' | 'reject';
 
 const entryRequestsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -23,6 +23,20 @@ const entryRequestsApi = api.injectEndpoints({
         method: 'POST',
         path: `/groups/${groupId}/requests/${profileId}/${decision}`,
       }),
+      invalidatesTags: ['Group'],
+    }),
+    // One mutation, so that the app's queries are refetched once and not for each applicant.
+    approveRequests: build.mutation<null, MemberKey[]>({
+      async queryFn(applicants, _api, _options, sendRequest) {
+        for (const {groupId, profileId} of applicants) {
+          const path = `/groups/${groupId}/requests/${profileId}/approve`;
+          const {error} = await sendRequest({method: 'POST', path});
+          if (error && error.code !== 'request_not_pending') {
+            return {error};
+          }
+        }
+        return {data: null};
+      },
       invalidatesTags: ['Group'],
     }),
     getInvite: build.query<Invite, string>({
@@ -49,6 +63,7 @@ export const {
   useWithdrawRequestMutation,
   useGetEntryRequestsQuery,
   useDecideRequestMutation,
+  useApproveRequestsMutation,
   useGetInviteQuery,
   useReplaceInviteMutation,
   useGetInvitingGroupQuery,

@@ -1,5 +1,6 @@
 export const groups = {
   title: 'Groups',
+  fallbackTitle: 'Group',
   create: 'Create group',
   searchLabel: 'Search by name or city',
   myGroups: 'My groups',
@@ -34,6 +35,10 @@ export const groups = {
     sendShort: 'Join',
     sendLabel: 'Request to join %{name}',
     sent: 'Request sent to %{name}',
+    count: {
+      one: '1 request',
+      other: '%{count} requests',
+    },
     pending: 'Pending',
     pendingTitle: 'Waiting for approval',
     pendingMessage:
@@ -101,7 +106,7 @@ export const groups = {
       other: 'Search %{count} members',
     },
     level: 'Level %{level}',
-    ownLevel: 'You · level %{level}',
+    you: 'You',
     noResultsTitle: 'No members found',
     noResultsMessage: 'Nobody in this group has that name.',
   },

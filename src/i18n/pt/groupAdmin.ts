@@ -36,7 +36,6 @@ export const groupAdmin: typeof en.groupAdmin = {
     shareLabel: 'Enviar código de convite',
     text: 'Entre em %{name} no Tramline com o código de convite %{code}, ou abra %{link}',
     replace: 'Trocar o código de convite',
-    replaceHint: 'Se o código chegou a quem não devia',
     replaceTitle: 'Trocar o código de convite?',
     replaceMessage:
       'O código atual e o link dele deixam de funcionar. Os membros e os pedidos de entrada ficam.',
@@ -84,7 +83,7 @@ export const groupAdmin: typeof en.groupAdmin = {
     cityInvalid: 'Digite a cidade onde o grupo joga.',
     visibility: 'Visibilidade',
     results: 'Resultados',
-    usePhoneTimeZone: 'Usar o fuso deste celular (%{timeZone})',
+    usePhoneTimeZone: 'Usar o fuso deste celular',
     timeZoneInvalid: 'Não conhecemos este fuso. Digite um como America/Sao_Paulo.',
     saved: 'Ajustes do grupo salvos',
   },

@@ -2,6 +2,7 @@ import type * as en from '../en/groups';
 
 export const groups: typeof en.groups = {
   title: 'Grupos',
+  fallbackTitle: 'Grupo',
   create: 'Criar grupo',
   searchLabel: 'Buscar por nome ou cidade',
   myGroups: 'Meus grupos',
@@ -36,6 +37,10 @@ export const groups: typeof en.groups = {
     sendShort: 'Entrar',
     sendLabel: 'Pedir entrada em %{name}',
     sent: 'Pedido enviado para %{name}',
+    count: {
+      one: '1 pedido',
+      other: '%{count} pedidos',
+    },
     pending: 'Pendente',
     pendingTitle: 'Aguardando aprovação',
     pendingMessage:
@@ -103,7 +108,7 @@ export const groups: typeof en.groups = {
       other: 'Buscar entre %{count} membros',
     },
     level: 'Nível %{level}',
-    ownLevel: 'Você · nível %{level}',
+    you: 'Você',
     noResultsTitle: 'Nenhum membro encontrado',
     noResultsMessage: 'Ninguém neste grupo tem esse nome.',
   },

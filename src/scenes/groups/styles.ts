@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {SPACING} from '@/theme';
+
+export const styles = StyleSheet.create({
+  listHeader: {paddingBottom: SPACING.md},
+  figures: {flexWrap: 'wrap', columnGap: 28, marginTop: SPACING.md},
+});
