@@ -43,7 +43,10 @@ export function getAuthor(match: Match): MatchPlayer {
   return match.players.find(player => player.profileId === match.createdBy)!;
 }
 
-export function isAuthorOpponent(match: Match, profileId: string): boolean {
+export function isAuthorOpponent(
+  match: Pick<Match, 'players' | 'createdBy'>,
+  profileId: string,
+): boolean {
   return listOpponents(match, match.createdBy).some(player => player.profileId === profileId);
 }
 

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type {PropsWithChildren, ReactNode} from 'react';
+import {Children, type PropsWithChildren, type ReactNode} from 'react';
 import {translate} from '@/i18n';
 import {IconButton} from '../IconButton/IconButton';
 import {Row} from '../Layout/Layout';
@@ -39,17 +39,21 @@ export function TabHeader({title, children}: TabHeaderProps): ReactNode {
 
 /** The header of a pushed screen. Its children are the actions. */
 export function Header({title, onBack, isForm, children}: HeaderProps): ReactNode {
+  // Equally wide sides keep the title centred.
+  const sideStyle = Children.toArray(children).length > 1 ? styles.wideSide : styles.side;
   return (
     <HeaderBar>
-      <IconButton
-        icon={isForm ? X : ChevronLeft}
-        label={translate(isForm ? 'common.close' : 'common.back')}
-        onPress={onBack}
-      />
+      <Row style={sideStyle}>
+        <IconButton
+          icon={isForm ? X : ChevronLeft}
+          label={translate(isForm ? 'common.close' : 'common.back')}
+          onPress={onBack}
+        />
+      </Row>
       <Text role="heading" variant="heading" numberOfLines={1} isCentered style={styles.title}>
         {title}
       </Text>
-      <Row style={styles.actions}>{children}</Row>
+      <Row style={[sideStyle, styles.actions]}>{children}</Row>
     </HeaderBar>
   );
 }

@@ -10,5 +10,7 @@ export const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   title: {flex: 1},
-  actions: {minWidth: ICON_BUTTON_SIZE},
+  side: {minWidth: ICON_BUTTON_SIZE},
+  wideSide: {minWidth: 2 * ICON_BUTTON_SIZE + SPACING.sm},
+  actions: {justifyContent: 'flex-end'},
 });

@@ -7,7 +7,10 @@ import {translate} from '@/i18n';
 import type {BadgeProps} from '../Badge/Badge';
 
 /** Returns null for a match that is synced and confirmed. */
-export function getMatchBadge(match: DisplayedMatch, ownProfileId: string): BadgeProps | null {
+export function getMatchBadge(
+  match: Pick<DisplayedMatch, 'status' | 'syncStatus' | 'createdBy' | 'players'>,
+  ownProfileId: string,
+): BadgeProps | null {
   if (match.syncStatus === 'rejected') {
     return {tone: 'danger', icon: CircleAlert, label: translate('match.status.needsAttention')};
   }

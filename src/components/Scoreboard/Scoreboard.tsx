@@ -19,7 +19,7 @@ import {APPEARANCES, styles} from './styles';
 const MAX_LARGE_SET_COUNT = 3;
 
 interface ScoreboardProps {
-  match: Score & Pick<Match, 'players'> & {winnerSide: Side | null};
+  match: Score & Pick<Match, 'players' | 'format'> & {winnerSide: Side | null};
   firstSide: Side;
   isOnCourt?: boolean;
 }

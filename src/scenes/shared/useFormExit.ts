@@ -10,8 +10,12 @@ export interface FormExit {
   requestClose: () => void;
   /** Leaves a saved form. */
   closeForm: () => void;
-  /** Leaves a saved form and opens a scene in the tab below it. */
-  replaceForm: <Name extends keyof BrowseRoutes>(name: Name, params: BrowseRoutes[Name]) => void;
+  /** Leaves a saved form and opens a scene in the tab below it. `pop` returns to it if it is open. */
+  replaceForm: <Name extends keyof BrowseRoutes>(
+    name: Name,
+    params: BrowseRoutes[Name],
+    options?: {pop: boolean},
+  ) => void;
 }
 
 /** Guards every way out of a form: its close button, the back button and the back gesture. */
@@ -35,12 +39,12 @@ export function useFormExit(hasChanges: boolean): FormExit {
       isSaved.current = true;
       navigation.goBack();
     },
-    replaceForm(name, params) {
+    replaceForm(name, params, options) {
       isSaved.current = true;
       const tabState = navigation.getState().routes[0]?.state;
       const tabName = tabState?.routes[tabState.index ?? 0]?.name ?? 'HomeTab';
       navigation.dispatch(
-        StackActions.popTo('Tabs', {screen: tabName, params: {screen: name, params}}),
+        StackActions.popTo('Tabs', {screen: tabName, params: {screen: name, params, ...options}}),
       );
     },
   };
