@@ -34,7 +34,7 @@ CREATE TABLE match_players (
   -- getPlayerKey(player): the profile id, or 'guest:' and the normalized name.
   player_key text COLLATE "C" NOT NULL,
 
-  -- Copied from the match, so that one index sorts, filters and counts a player's history.
+  -- Copied from the match, so that one index serves a player's history and statistics.
   played_on date NOT NULL,
   arrival_order bigint NOT NULL,
   format text NOT NULL,
@@ -43,6 +43,9 @@ CREATE TABLE match_players (
   is_confirmed boolean NOT NULL,
   has_guest boolean NOT NULL,
   set_difference smallint NOT NULL,
+  tiebreak_wins smallint NOT NULL,
+  tiebreak_losses smallint NOT NULL,
+  has_deciding_set boolean NOT NULL,
   partner_key text COLLATE "C",
   opponent1_key text COLLATE "C" NOT NULL,
   opponent2_key text COLLATE "C",
@@ -51,7 +54,8 @@ CREATE TABLE match_players (
   CHECK ((profile_id IS NULL) <> (guest_name IS NULL))
 );
 CREATE INDEX match_players_history ON match_players (profile_id, played_on, arrival_order)
-  INCLUDE (match_id, is_winner, group_id, format, partner_key, opponent1_key, opponent2_key)
+  INCLUDE (match_id, is_winner, group_id, format, partner_key, opponent1_key, opponent2_key,
+           is_confirmed, has_deciding_set, tiebreak_wins, tiebreak_losses)
   WHERE profile_id IS NOT NULL;
 CREATE INDEX match_players_unconfirmed ON match_players (profile_id) WHERE NOT is_confirmed;
 

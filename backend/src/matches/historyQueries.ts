@@ -6,6 +6,8 @@ export interface HistorySelection extends Omit<MatchFilters, 'search'> {
   profileId: string;
   /** Keeps the matches in which one of these players is the partner or an opponent. */
   playerKeys?: string[];
+  /** Keeps the matches that this profile may read: as a player, or as a member of their group. */
+  readerId?: string;
 }
 
 interface PageRange {
@@ -15,7 +17,7 @@ interface PageRange {
 
 /** Builds a condition on `match_players`, and appends its parameters to `values`. */
 function buildHistoryCondition(selection: HistorySelection, values: unknown[]): string {
-  const {profileId, format, result, groupId, opponentKey, playerKeys} = selection;
+  const {profileId, format, result, groupId, opponentKey, playerKeys, readerId} = selection;
   const bindValue = (value: unknown): string => `$${values.push(value)}`;
 
   const conditions = [`profile_id = ${bindValue(profileId)}`];
@@ -36,6 +38,14 @@ function buildHistoryCondition(selection: HistorySelection, values: unknown[]): 
     const anyKey = `ANY (SELECT unnest(${bindValue(playerKeys)}::text[]))`;
     conditions.push(
       `(opponent1_key = ${anyKey} OR opponent2_key = ${anyKey} OR partner_key = ${anyKey})`,
+    );
+  }
+  if (readerId) {
+    conditions.push(
+      `(${bindValue(readerId)} IN (profile_id::text, partner_key, opponent1_key, opponent2_key)
+        OR group_id IN (
+          SELECT reader.group_id FROM memberships reader
+          WHERE reader.profile_id = ${bindValue(readerId)} AND reader.status = 'active'))`,
     );
   }
   return conditions.join(' AND ');

@@ -15,7 +15,8 @@ export async function findProfileById(
 ): Promise<Profile | undefined> {
   const [profile] = await database.query<Profile>(
     `SELECT id, email, display_name AS "displayName", hand, starting_level AS "startingLevel",
-            level, photo_key AS "photoKey"
+            level, photo_key AS "photoKey",
+            EXISTS (SELECT FROM level_changes WHERE profile_id = profiles.id) AS "isStartingLevelLocked"
      FROM profiles JOIN accounts ON accounts.profile_id = profiles.id
      WHERE id = $1`,
     [profileId],
@@ -26,16 +27,26 @@ export async function findProfileById(
 export async function updateProfile(
   database: Queryable,
   profileId: string,
-  {displayName, hand, startingLevel}: ProfilePatch,
+  {displayName, hand}: Omit<ProfilePatch, 'startingLevel'>,
 ): Promise<void> {
   await database.query(
     `UPDATE profiles
      SET display_name = coalesce($2, display_name),
          search_name = coalesce($3, search_name),
-         hand = coalesce($4, hand),
-         starting_level = coalesce($5, starting_level),
-         level = CASE WHEN $5 <> starting_level THEN $5 ELSE level END
+         hand = coalesce($4, hand)
      WHERE id = $1 AND deleted_at IS NULL`,
-    [profileId, displayName, displayName && normalizeName(displayName), hand, startingLevel],
+    [profileId, displayName, displayName && normalizeName(displayName), hand],
+  );
+}
+
+/** The profile must have no rated match. */
+export async function updateStartingLevel(
+  transaction: Queryable,
+  profileId: string,
+  startingLevel: number,
+): Promise<void> {
+  await transaction.query(
+    `UPDATE profiles SET starting_level = $2, level = $2 WHERE id = $1 AND deleted_at IS NULL`,
+    [profileId, startingLevel],
   );
 }

@@ -1,7 +1,24 @@
 import {Router} from 'express';
+import {getProfileId} from '../auth/authenticate';
 import type {Context} from '../context';
+import {parseId} from '../http/parseId';
+import {getPlayerDetail, getStatistics, getSummary} from './service';
 
-// PLACEHOLDER
-export function createStatisticsRouter(_context: Context): Router {
-  return Router();
+export function createStatisticsRouter(context: Context): Router {
+  const router = Router();
+
+  router.get('/me/statistics', async (request, response) => {
+    response.json(await getStatistics(context, getProfileId(request)));
+  });
+
+  router.get('/me/statistics/summary', async (request, response) => {
+    response.json(await getSummary(context, getProfileId(request)));
+  });
+
+  router.get('/groups/:groupId/members/:profileId', async (request, response) => {
+    const caller = {groupId: parseId(request.params.groupId), profileId: getProfileId(request)};
+    response.json(await getPlayerDetail(context, caller, parseId(request.params.profileId)));
+  });
+
+  return router;
 }

@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export {};
+export * from './levelChange';
+export * from './levelHistory';
+export * from './matchLevels';

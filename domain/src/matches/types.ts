@@ -22,6 +22,12 @@ export type MatchErrorCode =
 /** A registered player who was deleted, or has left the match's group, has no photo and no level. */
 export interface MatchPlayer extends Player {
   side: Side;
+  /** The level that the player brought to the match; null in a match with a guest. */
+  levelBefore?: number | null;
+  /** Null until the match has changed levels. */
+  levelAfter?: number | null;
+  /** As in `LevelChange`; null until the match has changed levels. */
+  levelGap?: number | null;
 }
 
 export interface Match extends Omit<MatchInput, 'players'> {

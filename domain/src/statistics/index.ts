@@ -1,2 +1,5 @@
-// PLACEHOLDER
-export {};
+export * from './areaToImprove';
+export * from './breakdowns';
+export * from './results';
+export * from './scoreFacts';
+export * from './types';
