@@ -2,6 +2,7 @@ import {createStylesHook, RADIUS, SPACING} from '@/theme';
 
 export const useStyles = createStylesHook(({colors}) => ({
   container: {
+    maxHeight: '90%',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     borderTopWidth: 1,
