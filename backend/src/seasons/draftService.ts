@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  MAX_DRAFTS_PER_GROUP,
   validateSeasonDraft,
   type CreateSeasonRequest,
   type Season,
@@ -10,7 +11,7 @@ import type {Queryable} from '../database/database';
 import {requirePermission} from '../groups/accessService';
 import {findActiveMembers} from '../groups/membershipQueries';
 import type {MembershipKey} from '../groups/queries';
-import {assertNoViolations, createViolationError} from '../http/errors';
+import {assertNoViolations, createViolationError, HttpError} from '../http/errors';
 import {
   assertSeasonStatus,
   changeSeason,
@@ -19,7 +20,7 @@ import {
   runSeasonTransaction,
   type SeasonCaller,
 } from './accessService';
-import {findSeasonSummary} from './queries';
+import {findSeasonsByGroup, findSeasonSummary} from './queries';
 import {deleteSeason, upsertDraft, type DraftRecord} from './writeQueries';
 
 async function saveDraft(transaction: Queryable, draft: DraftRecord): Promise<void> {
@@ -27,6 +28,14 @@ async function saveDraft(transaction: Queryable, draft: DraftRecord): Promise<vo
   const memberIds = members.map(member => member.profileId);
   assertNoViolations(validateSeasonDraft(draft, memberIds));
   await upsertDraft(transaction, draft);
+}
+
+async function assertBelowDraftLimit(transaction: Queryable, groupId: string): Promise<void> {
+  const seasons = await findSeasonsByGroup(transaction, groupId);
+  if (seasons.filter(({status}) => status === 'draft').length >= MAX_DRAFTS_PER_GROUP) {
+    const message = `group ${groupId} already has ${MAX_DRAFTS_PER_GROUP} drafts`;
+    throw new HttpError(422, 'draft_limit_reached', message);
+  }
 }
 
 export function createDraft(
@@ -41,6 +50,7 @@ export function createDraft(
 
     const storedSeason = await findSeasonSummary(transaction, id);
     if (!storedSeason) {
+      await assertBelowDraftLimit(transaction, groupId);
       await saveDraft(transaction, {...input, id, groupId});
     } else if (storedSeason.groupId !== groupId) {
       const message = `id ${id} belongs to another group`;

@@ -76,3 +76,12 @@ export async function unlinkFixtureMatches(
     fixtureIds,
   ]);
 }
+
+/** Ends the period in which a match that was confirmed on entry can be disputed. */
+export async function endMatchReviews(transaction: Queryable, seasonId: string): Promise<void> {
+  await transaction.query(
+    `UPDATE matches SET review_ends_at = NULL FROM fixtures
+     WHERE fixtures.id = fixture_id AND season_id = $1 AND review_ends_at IS NOT NULL`,
+    [seasonId],
+  );
+}

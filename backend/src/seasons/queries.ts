@@ -2,6 +2,8 @@ import {buildSeason, type Season, type SeasonRecord, type SeasonSummary} from '@
 import type {Queryable} from '../database/database';
 import {DISPLAY_NAME_SQL} from '../profiles/playerSql';
 
+const MAX_LISTED_SEASON_COUNT = 200;
+
 const SUMMARY_COLUMNS_SQL = `
   id, group_id AS "groupId", status, name, starts_on AS "startsOn", ends_on AS "endsOn",
   division_count AS "divisionCount", players_per_division AS "playersPerDivision",
@@ -67,7 +69,7 @@ export async function findSeasonSummary(
 export function findSeasonsByGroup(database: Queryable, groupId: string): Promise<SeasonSummary[]> {
   return database.query<SeasonSummary>(
     `SELECT ${SUMMARY_COLUMNS_SQL} FROM seasons WHERE group_id = $1
-     ORDER BY start_order DESC NULLS FIRST, starts_on DESC, id`,
-    [groupId],
+     ORDER BY start_order DESC NULLS FIRST, starts_on DESC, id LIMIT $2`,
+    [groupId, MAX_LISTED_SEASON_COUNT],
   );
 }

@@ -1,6 +1,7 @@
 import {
-  countResults,
+  countDecidedFixtures,
   findPlayerDivision,
+  findStanding,
   type FixtureSummary,
   type OpenFixture,
   type OwnDivision,
@@ -54,15 +55,14 @@ export function listOpenFixtures({database}: Context, profileId: string): Promis
 
 function buildOwnDivision(season: Season, profileId: string): OwnDivision {
   const division = findPlayerDivision(season, profileId)!;
-  const standing = division.standings.find(({player}) => player.profileId === profileId)!;
+  const standing = findStanding(division, profileId)!;
   return {
     groupId: season.groupId,
     seasonId: season.id,
     seasonName: season.name,
     rank: division.rank,
     name: division.name,
-    points: standing.points,
-    standingRank: countResults(division.fixtures) > 0 ? standing.rank : null,
+    standingRank: countDecidedFixtures(division.fixtures) > 0 ? standing.rank : null,
   };
 }
 

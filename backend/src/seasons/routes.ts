@@ -8,6 +8,7 @@ import {
 import {Router, type Request} from 'express';
 import {getProfileId} from '../auth/authenticate';
 import type {Context} from '../context';
+import {parseGroupCaller} from '../groups/parseGroupCaller';
 import {parseId} from '../http/parseId';
 import type {FixtureCaller, SeasonCaller} from './accessService';
 import {createDraft, editDraft, removeDraft} from './draftService';
@@ -34,12 +35,12 @@ export function createSeasonRouter(context: Context): Router {
   const router = Router();
 
   router.get('/groups/:groupId/seasons', async (request, response) => {
-    const caller = {groupId: parseId(request.params.groupId), profileId: getProfileId(request)};
+    const caller = parseGroupCaller(request);
     response.json({items: await listSeasons(context, caller)});
   });
 
   router.post('/groups/:groupId/seasons', async (request, response) => {
-    const caller = {groupId: parseId(request.params.groupId), profileId: getProfileId(request)};
+    const caller = parseGroupCaller(request);
     const input = createSeasonSchema.parse(request.body);
     const {season, isNew} = await createDraft(context, caller, input);
     response.status(isNew ? 201 : 200).json(season);

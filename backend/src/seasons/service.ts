@@ -15,7 +15,7 @@ import {findActiveMembers} from '../groups/membershipQueries';
 import {assertNoViolations, HttpError} from '../http/errors';
 import {insertNotifications} from '../notifications/queries';
 import {assertSeasonStatus, changeSeason, type SeasonCaller} from './accessService';
-import {insertFixtures, unlinkFixtureMatches} from './fixtureQueries';
+import {endMatchReviews, insertFixtures, unlinkFixtureMatches} from './fixtureQueries';
 import {findSeasonsByGroup} from './queries';
 import {buildCloseNotifications, buildStartNotifications} from './seasonNotifications';
 import {markSeasonActive, markSeasonClosed, updateSeasonEnd} from './writeQueries';
@@ -78,6 +78,7 @@ export function closeSeason(
     // An unconfirmed result is not in the standings, so excluding it leaves `season` accurate.
     const excludedIds = listUnconfirmedFixtures(season).map(fixture => fixture.id);
     await unlinkFixtureMatches(transaction, excludedIds);
+    await endMatchReviews(transaction, season.id);
     await markSeasonClosed(transaction, season.id, listNextDivisions(season));
 
     const members = await findActiveMembers(transaction, season.groupId);

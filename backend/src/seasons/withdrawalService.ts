@@ -1,8 +1,8 @@
 import {
   findPlayerDivision,
   getFixtureOpponent,
+  isFixturePlayable,
   isFixturePlayer,
-  listRemainingPlayerIds,
   listSeasonFixtures,
   type Season,
 } from '@tramline/domain';
@@ -33,9 +33,7 @@ async function applyWithdrawal(
 
   const playableFixtures = listSeasonFixtures(season).filter(
     fixture =>
-      fixture.status === 'open' &&
-      isFixturePlayer(fixture, playerId) &&
-      listRemainingPlayerIds(season, fixture).length === 2,
+isFixturePlayer(fixture, playerId) && isFixturePlayable(season, fixture),
   );
   for (const fixture of playableFixtures) {
     const winnerId = getFixtureOpponent(fixture, playerId).profileId;

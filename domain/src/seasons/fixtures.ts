@@ -1,10 +1,10 @@
 import type {RegisteredPlayer} from '../common/types';
-import {listProfileIds} from '../matches/players';
+import {createMatchPlayer, listProfileIds} from '../matches/players';
 import type {MatchInput} from '../matches/schemas';
-import type {Match} from '../matches/types';
+import type {Match, MatchPlayer} from '../matches/types';
 import {getOppositeSide} from '../score/setScore';
 import type {Side} from '../score/types';
-import type {Division, Fixture, FixtureMatch, FixtureSummary, Season} from './types';
+import type {Fixture, FixtureMatch, FixtureSummary, Season} from './types';
 
 export function listFixturePlayerIds({player1, player2}: Fixture): string[] {
   return [player1.profileId, player2.profileId];
@@ -26,6 +26,12 @@ export function getFixtureSide(fixture: Fixture, match: FixtureMatch, profileId:
     : getOppositeSide(match.player1Side);
 }
 
+/** Returns both players with their sides in the fixture's match. Without a match, `player1` is side 1. */
+export function listFixtureSides({player1, player2, match}: Fixture): MatchPlayer[] {
+  const side = match?.player1Side ?? 1;
+  return [createMatchPlayer(side, player1), createMatchPlayer(getOppositeSide(side), player2)];
+}
+
 export function listSeasonFixtures(season: Season): Fixture[] {
   return season.divisions.flatMap(division => division.fixtures);
 }
@@ -36,7 +42,7 @@ export function listUnconfirmedFixtures(season: Season): Fixture[] {
 }
 
 /** Counts the walkovers and the confirmed matches. */
-export function countResults(fixtures: Fixture[]): number {
+export function countDecidedFixtures(fixtures: Fixture[]): number {
   return fixtures.filter(fixture => fixture.winnerId !== null).length;
 }
 
@@ -47,9 +53,12 @@ export function listRemainingPlayerIds(season: Season, fixture: Fixture): string
   ).map(({player}) => player.profileId);
 }
 
-export function findPlayerDivision(season: Season, profileId: string): Division | undefined {
-  return season.divisions.find(({standings}) =>
-    standings.some(({player}) => player.profileId === profileId),
+/** Whether the fixture can still take a match. */
+export function isFixturePlayable(season: Season, fixture: Fixture): boolean {
+  return (
+    season.status === 'active' &&
+    fixture.status === 'open' &&
+    listRemainingPlayerIds(season, fixture).length === 2
   );
 }
 

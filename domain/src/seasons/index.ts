@@ -1,5 +1,6 @@
 export * from './buildSeason';
 export * from './fixtures';
+export * from './lookup';
 export * from './movement';
 export * from './roundRobin';
 export * from './schemas';

@@ -2,10 +2,14 @@ import {z} from 'zod';
 import {createTextSchema, dateSchema, idSchema} from '../common/schemas';
 
 export const MAX_SEASON_NAME_LENGTH = 60;
+export const MAX_DRAFTS_PER_GROUP = 50;
 export const DIVISION_COUNT_RANGE = {min: 1, max: 10};
 export const DIVISION_SIZE_RANGE = {min: 4, max: 12};
 export const SEASON_POINTS_RANGE = {min: 0, max: 100};
 export const MOVEMENT_COUNT_RANGE = {min: 0, max: 3};
+
+/** Each has a setting for its points, such as `winPoints`. */
+export const RESULT_KINDS = ['win', 'loss', 'walkover'] as const;
 
 export const DEFAULT_SEASON_RULES = {
   winPoints: 3,

@@ -10,6 +10,7 @@ export type SeasonErrorCode =
   | 'division_too_large'
   | 'division_too_small'
   | 'movement_zones_overlap'
+  | 'draft_limit_reached'
   | 'active_season_exists'
   | 'season_not_started'
   | 'season_already_started'
@@ -126,7 +127,6 @@ export interface OwnDivision extends CurrentDivision {
   groupId: string;
   seasonId: string;
   seasonName: string;
-  points: number;
   /** The caller's rank in the standings. Null until the division has a result. */
   standingRank: number | null;
 }

@@ -1,5 +1,12 @@
 export type BarrageBrowseRoutes = {
-  Barrage: {groupId: string; seasonId?: string};
+  /** Opens on the newest started season and on the user's own division, unless others are named. */
+  Barrage: {groupId: string; seasonId?: string; divisionRank?: number};
+  ManageSeasons: {groupId: string};
+  SeasonPlayers: {seasonId: string};
+  SeasonPlayer: {seasonId: string; profileId: string};
 };
 
-export type BarrageFormRoutes = {};
+export type BarrageFormRoutes = {
+  SeasonForm: {groupId: string; draftId?: string};
+  CloseSeason: {seasonId: string};
+};

@@ -1,12 +1,15 @@
 import {findProfileSide, type DisplayedMatch} from '@tramline/domain';
+import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactNode} from 'react';
+import {Banner} from '@/components/Banner/Banner';
 import {Button} from '@/components/Button/Button';
 import {Row} from '@/components/Layout/Layout';
 import {ConfirmSheet} from '@/components/Sheet/ConfirmSheet';
-import {translate} from '@/i18n';
+import {translate, translateError} from '@/i18n';
+import {useFixtureSummary} from '../shared/useFixtureSummary';
 import {styles} from './styles';
 import type {MatchDetailViewModel} from './useMatchDetailViewModel';
 
@@ -17,10 +20,12 @@ interface MatchActionsProps {
 
 export function MatchActions({match, viewModel}: MatchActionsProps): ReactNode {
   const {profileId, deleteSheet, deletion} = viewModel;
+  const isFrozen =
+    useFixtureSummary(match.fixtureId)?.seasonStatus === 'closed' && !match.syncStatus;
   if (!findProfileSide(match, profileId)) {
     return null;
   }
-  const isEditable = match.createdBy === profileId;
+  const isAuthor = match.createdBy === profileId;
 
   return (
     <>
@@ -30,7 +35,10 @@ export function MatchActions({match, viewModel}: MatchActionsProps): ReactNode {
         label={translate('matchDetail.rematch')}
         onPress={() => viewModel.startRematch(match)}
       />
-      {isEditable && (
+      {isAuthor && isFrozen && (
+        <Banner tone="neutral" icon={Lock} message={translateError({code: 'match_frozen'})} />
+      )}
+      {isAuthor && !isFrozen && (
         <Row gap="md">
           <Button
             variant="secondary"

@@ -6,6 +6,7 @@ import {Header} from '@/components/Header/Header';
 import {FormScreen} from '@/components/Screen/FormScreen';
 import {translate, translateError} from '@/i18n';
 import {DiscardSheet} from '../shared/DiscardSheet';
+import {FixtureLinkRow} from './FixtureLinkRow';
 import {PlayerSheet} from './lineup/PlayerSheet';
 import {RecentPlayers} from './lineup/RecentPlayers';
 import {MatchOptions} from './MatchOptions';
@@ -45,6 +46,7 @@ export function MatchFormScene(): ReactNode {
       )}
       <RecentPlayers entry={lineupEntry} />
       {cursor && <ScorePicker entry={scoreEntry} cursor={cursor} />}
+      <FixtureLinkRow link={viewModel.fixtureLink} />
       {decidedMatch && <ResultCard match={decidedMatch} />}
       <RetirementRow entry={scoreEntry} />
       <PlayerSheet entry={lineupEntry} controller={viewModel.playerSheet} />

@@ -18,6 +18,7 @@ import {useSubmit, type Submission} from '../shared/useSubmit';
 import type {Position} from './lineup/lineup';
 import {useLineupEntry, type LineupEntry} from './lineup/useLineupEntry';
 import {useScoreEntry, type ScoreEntry} from './score/useScoreEntry';
+import {useFixtureLink, type FixtureLink} from './useFixtureLink';
 import {useMatchFormSource} from './useMatchFormSource';
 
 export interface MatchFormViewModel extends Submission {
@@ -25,6 +26,7 @@ export interface MatchFormViewModel extends Submission {
   rejection?: RequestError;
   lineupEntry: LineupEntry;
   scoreEntry: ScoreEntry;
+  fixtureLink: FixtureLink;
   playedOn: string;
   groupName: string | null;
   /** Null until the score decides the match. */
@@ -39,15 +41,16 @@ export interface MatchFormViewModel extends Submission {
 
 export function useMatchFormViewModel(): MatchFormViewModel {
   const dispatch = useAppDispatch();
-  const {identity, initialValues, ownSide, editedMatch, storedMatch, rejection} =
-    useMatchFormSource();
+  const source = useMatchFormSource();
+  const {identity, initialValues, ownSide, editedMatch, storedMatch, rejection} = source;
   const lineupEntry = useLineupEntry(initialValues, storedMatch);
   const scoreEntry = useScoreEntry(initialValues, ownSide);
+  const fixtureLink = useFixtureLink(source, lineupEntry);
   const [playedOn, setPlayedOn] = useState(initialValues.playedOn);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasChanges =
-    lineupEntry.hasChanges || scoreEntry.hasChanges || playedOn !== initialValues.playedOn;
+    lineupEntry.hasChanges || scoreEntry.hasChanges || playedOn !== initialValues.playedOn || fixtureLink.fixtureId !== initialValues.fixtureId;
   const exit = useFormExit(hasChanges);
 
   const {format, groupId, players} = lineupEntry;
@@ -72,7 +75,7 @@ export function useMatchFormViewModel(): MatchFormViewModel {
       playedOn,
       groupId,
       players,
-      fixtureId: initialValues.fixtureId,
+      fixtureId: fixtureLink.fixtureId,
     };
     const status = computeEntryStatus(convertToMatchInput(values), {
       authorId,
@@ -122,6 +125,7 @@ export function useMatchFormViewModel(): MatchFormViewModel {
     rejection,
     lineupEntry,
     scoreEntry,
+    fixtureLink,
     playedOn,
     groupName,
     decidedMatch,

@@ -1,0 +1,67 @@
+import {RESULT_KINDS, type Season} from '@tramline/domain';
+import type {ReactNode} from 'react';
+import {Card} from '@/components/Card/Card';
+import {Field} from '@/components/Field/Field';
+import {Column, Row} from '@/components/Layout/Layout';
+import {Sheet} from '@/components/Sheet/Sheet';
+import type {SheetHandle} from '@/components/Sheet/useSheet';
+import {Text} from '@/components/Text/Text';
+import {translate} from '@/i18n';
+import {formatMovementRules} from '@/i18n/seasonText';
+import {useStyles} from './styles';
+
+const CRITERIA = [
+  'points',
+  'wins',
+  'setDifference',
+  'headToHead',
+  'gameDifference',
+  'seed',
+] as const;
+
+export function RulesSheet({
+  season,
+  controller,
+}: {
+  season: Season;
+  controller: SheetHandle;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Sheet controller={controller} title={translate('barrage.rules.title')}>
+      <Column gap="lg">
+        <Field
+          label={translate('barrage.rules.points')}
+          hint={translate('barrage.rules.pointsHint')}>
+          <Row>
+            {RESULT_KINDS.map(kind => (
+              <Card key={kind} accessible style={styles.pointsCard}>
+                <Text variant="stat">{season[`${kind}Points`]}</Text>
+                <Text variant="caption" color="textMuted" numberOfLines={1}>
+                  {translate(`barrage.rules.${kind}`)}
+                </Text>
+              </Card>
+            ))}
+          </Row>
+        </Field>
+        <Field label={translate('barrage.rules.order')} hint={translate('barrage.rules.orderHint')}>
+          <Card>
+            {CRITERIA.map((criterion, index) => (
+              <Row key={criterion} accessible gap="md">
+                <Text variant="bodyStrong" color="primaryText">
+                  {index + 1}
+                </Text>
+                <Text numberOfLines={2}>{translate(`barrage.rules.criteria.${criterion}`)}</Text>
+              </Row>
+            ))}
+          </Card>
+        </Field>
+        {season.divisionCount > 1 && (
+          <Field label={translate('barrage.rules.movement')}>
+            <Text>{formatMovementRules(season)}</Text>
+          </Field>
+        )}
+      </Column>
+    </Sheet>
+  );
+}
