@@ -1,6 +1,7 @@
 import {Router} from 'express';
 import {getProfileId} from '../auth/authenticate';
 import type {Context} from '../context';
+import {parseGroupCaller} from '../groups/parseGroupCaller';
 import {parseId} from '../http/parseId';
 import {getPlayerDetail, getStatistics, getSummary} from './service';
 
@@ -16,8 +17,8 @@ export function createStatisticsRouter(context: Context): Router {
   });
 
   router.get('/groups/:groupId/members/:profileId', async (request, response) => {
-    const caller = {groupId: parseId(request.params.groupId), profileId: getProfileId(request)};
-    response.json(await getPlayerDetail(context, caller, parseId(request.params.profileId)));
+    const profileId = parseId(request.params.profileId);
+    response.json(await getPlayerDetail(context, parseGroupCaller(request), profileId));
   });
 
   return router;

@@ -37,6 +37,7 @@ import {
 } from './queries';
 
 const RECENT_MATCH_COUNT = 10;
+const MAX_HEAD_TO_HEAD_COUNT = 500;
 
 export async function getSummary(context: Context, profileId: string): Promise<StatisticsSummary> {
   const {database, clock} = context;
@@ -80,6 +81,7 @@ export async function getStatistics(context: Context, profileId: string): Promis
   return {
     ...computeTotals(outcomes),
     ...breakdowns,
+    headToHeads: breakdowns.headToHeads.slice(0, MAX_HEAD_TO_HEAD_COUNT),
     level,
     levelHistory: buildLevelHistory(ratedResults),
     areaToImprove: findAreaToImprove(breakdowns),
