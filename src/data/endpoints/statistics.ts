@@ -1,2 +1,26 @@
-// PLACEHOLDER
-export const OFFLINE_STATISTICS_ENDPOINTS = {};
+import type {PlayerDetail, Statistics, StatisticsSummary} from '@tramline/domain';
+import {api} from '../api';
+
+const statisticsApi = api.injectEndpoints({
+  endpoints: build => ({
+    getStatisticsSummary: build.query<StatisticsSummary, void>({
+      query: () => ({path: '/me/statistics/summary'}),
+      providesTags: ['Match', 'Profile'],
+    }),
+    getStatistics: build.query<Statistics, void>({
+      query: () => ({path: '/me/statistics'}),
+      providesTags: ['Match', 'Profile', 'Group'],
+    }),
+    getPlayerDetail: build.query<PlayerDetail, {groupId: string; profileId: string}>({
+      query: ({groupId, profileId}) => ({path: `/groups/${groupId}/members/${profileId}`}),
+      providesTags: ['Match', 'Profile', 'Group', 'Season'],
+    }),
+  }),
+});
+
+export const OFFLINE_STATISTICS_ENDPOINTS = {
+  getStatisticsSummary: statisticsApi.endpoints.getStatisticsSummary,
+};
+
+export const {useGetStatisticsSummaryQuery, useGetStatisticsQuery, useGetPlayerDetailQuery} =
+  statisticsApi;

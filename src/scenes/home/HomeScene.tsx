@@ -16,14 +16,25 @@ import {MatchListSkeleton} from '@/components/MatchCard/MatchListSkeleton';
 import {Screen} from '@/components/Screen/Screen';
 import {ScrollContent} from '@/components/Screen/ScrollContent';
 import {SectionHeader} from '@/components/SectionHeader/SectionHeader';
+import {Skeleton} from '@/components/Skeleton/Skeleton';
+import {TotalsTiles} from '@/components/StatTile/TotalsTiles';
 import {Text} from '@/components/Text/Text';
 import {translate} from '@/i18n';
 import {formatLongDay, getToday} from '@/i18n/dates';
 import {InboxButton} from '../inbox/InboxButton';
 import {OfflineBanner} from '../shared/OfflineBanner';
 import {QueryContent} from '../shared/QueryContent';
+import {LevelCard} from './LevelCard';
 import {Shortcuts} from './shortcuts/Shortcuts';
 import {useHomeViewModel} from './useHomeViewModel';
+
+const SKELETON = (
+  <>
+    <Skeleton height={142} />
+    <Skeleton height={70} />
+    <MatchListSkeleton cardCount={3} />
+  </>
+);
 
 export function HomeScene(): ReactNode {
   const viewModel = useHomeViewModel();
@@ -49,9 +60,11 @@ export function HomeScene(): ReactNode {
         />
       </HeaderBar>
       <OfflineBanner />
-      <QueryContent state={viewModel.lastMatches} skeleton={<MatchListSkeleton />}>
-        {matches => (
-          <ScrollContent onRefresh={viewModel.refresh}>
+      <QueryContent state={viewModel.content} skeleton={SKELETON}>
+        {({summary, matches}) => (
+          <ScrollContent onRefresh={viewModel.content.refresh}>
+            <LevelCard summary={summary} onPress={viewModel.openStatistics} />
+            <TotalsTiles totals={summary} />
             <Shortcuts />
             {matches.length === 0 && (
               <EmptyState

@@ -1,6 +1,7 @@
-import type {DisplayedMatch, RegisteredPlayer} from '@tramline/domain';
+import type {DisplayedMatch, RegisteredPlayer, StatisticsSummary} from '@tramline/domain';
 import {useMemo} from 'react';
 import {useGetRecentMatchesQuery} from '@/data/endpoints/matches';
+import {useGetStatisticsSummaryQuery} from '@/data/endpoints/statistics';
 import {
   useActiveGroups,
   useAppDispatch,
@@ -20,12 +21,12 @@ const LAST_MATCH_COUNT = 5;
 
 interface HomeViewModel {
   player: RegisteredPlayer;
-  lastMatches: QueryState<DisplayedMatch[]>;
+  content: QueryState<{summary: StatisticsSummary; matches: DisplayedMatch[]}>;
   hasNoGroup: boolean;
-  refresh: () => Promise<unknown>;
   openMatch: (matchId: string) => void;
   openMatchForm: () => void;
   openHistory: () => void;
+  openStatistics: () => void;
   openGroups: () => void;
   openSettings: () => void;
 }
@@ -40,7 +41,11 @@ export function useHomeViewModel(): HomeViewModel {
     useGetRecentMatchesQuery(),
     useOfflineData('getRecentMatches'),
   );
-  const lastMatches = useMemo(
+  const summary = useQueryState(
+    useGetStatisticsSummaryQuery(),
+    useOfflineData('getStatisticsSummary'),
+  );
+  const matches = useMemo(
     () =>
       recentMatches.data &&
       mergeQueue(recentMatches.data, entries, () => true).matches.slice(0, LAST_MATCH_COUNT),
@@ -49,12 +54,16 @@ export function useHomeViewModel(): HomeViewModel {
 
   return {
     player: useOwnPlayer(),
-    lastMatches: {...recentMatches, data: lastMatches},
+    content: {
+      data: summary.data && matches && {summary: summary.data, matches},
+      error: summary.error ?? recentMatches.error,
+      refresh: () => Promise.all([dispatch(syncMatchQueue()), dispatch(refetchOfflineQueries())]),
+    },
     hasNoGroup: areGroupsLoaded && activeGroups.length === 0,
-    refresh: () => Promise.all([dispatch(syncMatchQueue()), dispatch(refetchOfflineQueries())]),
     openMatch: useOpenMatch(),
     openMatchForm: () => navigation.navigate('MatchForm', {}),
     openHistory: () => navigation.navigate('MatchesTab', {screen: 'MatchHistory', pop: true}),
+    openStatistics: () => navigation.navigate('StatisticsTab', {screen: 'Statistics', pop: true}),
     openGroups: () => navigation.navigate('GroupsTab', {screen: 'Groups', pop: true}),
     openSettings: () => navigation.navigate('Settings'),
   };
