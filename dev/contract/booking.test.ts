@@ -70,12 +70,12 @@ describeContract(server => {
     });
 
     it.each([
-      [`${getFutureDate(-1)} 18:00-19:00`, 'reservation_in_past'],
-      [`${getFutureDate(368)} 18:00-19:00`, 'reservation_too_far_ahead'],
-      [`${DATE} 21:30-22:30`, 'reservation_outside_hours'],
-      [`${DATE} 18:15-19:15`, 'reservation_misaligned'],
-      [`${DATE} 18:00-20:00`, 'reservation_too_long'],
-    ])('refuses %s with 422 %s', async (period, code) => {
+      ['reservation_in_past', `${getFutureDate(-1)} 18:00-19:00`],
+      ['reservation_too_far_ahead', `${getFutureDate(368)} 18:00-19:00`],
+      ['reservation_outside_hours', `${DATE} 21:30-22:30`],
+      ['reservation_misaligned', `${DATE} 18:15-19:15`],
+      ['reservation_too_long', `${DATE} 18:00-20:00`],
+    ])('returns 422 %s', async (code, period) => {
       const {member, court} = await createGroupWithCourt(server);
 
       const response = await postReservation(member, court, period);

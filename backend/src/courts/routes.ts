@@ -2,6 +2,7 @@ import {courtPatchSchema, createCourtSchema, slotQuerySchema} from '@tramline/do
 import {Router} from 'express';
 import {getProfileId} from '../auth/authenticate';
 import type {Context} from '../context';
+import {parseGroupCaller} from '../groups/parseGroupCaller';
 import {parseId} from '../http/parseId';
 import {createCourt, editCourt, listCourts, listSlots} from './service';
 
@@ -9,12 +10,12 @@ export function createCourtRouter(context: Context): Router {
   const router = Router();
 
   router.get('/groups/:groupId/courts', async (request, response) => {
-    const caller = {groupId: parseId(request.params.groupId), profileId: getProfileId(request)};
+    const caller = parseGroupCaller(request);
     response.json(await listCourts(context, caller));
   });
 
   router.post('/groups/:groupId/courts', async (request, response) => {
-    const caller = {groupId: parseId(request.params.groupId), profileId: getProfileId(request)};
+    const caller = parseGroupCaller(request);
     const input = createCourtSchema.parse(request.body);
     response.status(201).json(await createCourt(context, caller, input));
   });

@@ -1,4 +1,5 @@
 import {
+  MAX_LISTED_RESERVATION_COUNT,
   validateBlockLength,
   validateBlockTiming,
   type BlockPeriod,
@@ -34,10 +35,15 @@ async function findBookingsUnderBlock(
   courtId: string,
   period: Period,
 ): Promise<ReservationRow[]> {
-  const rows = await findCourtReservations(database, courtId, period);
+  const rowCount = MAX_LISTED_RESERVATION_COUNT + 1;
+  const rows = await findCourtReservations(database, courtId, period, rowCount);
   const otherBlock = rows.find(row => row.blockReason !== null);
   if (otherBlock) {
     throw new HttpError(409, 'block_overlap', `period overlaps block ${otherBlock.id}`);
+  }
+  if (rows.length > MAX_LISTED_RESERVATION_COUNT) {
+    const message = `period overlaps more than ${MAX_LISTED_RESERVATION_COUNT} bookings`;
+    throw new HttpError(422, 'block_conflict_limit_exceeded', message);
   }
   return rows;
 }

@@ -1,5 +1,6 @@
 import {
   hasPermission,
+  isBooker,
   isFutureBooking,
   validateCancellation,
   type CancellationCause,
@@ -39,9 +40,8 @@ export function cancelReservation(
     await lockAgenda(transaction, groupId);
     const row = await requireReservation(transaction, reservationId);
     const group = await requireMembership(transaction, {groupId, profileId});
-    const isBooker = row.blockReason === null && row.bookedBy.profileId === profileId;
     const isCourtManager = hasPermission(group, 'manage_courts');
-    if (!isBooker && !isCourtManager) {
+    if (!isBooker(row, profileId) && !isCourtManager) {
       const message = `caller is not the booker of reservation ${reservationId} and lacks manage_courts`;
       throw new HttpError(403, 'forbidden', message);
     }
@@ -52,7 +52,7 @@ export function cancelReservation(
       return reservation;
     }
     assertNoViolations(validateCancellation(reservation, {isCourtManager, now}));
-    const cause = isBooker ? 'booker' : 'manager';
+    const cause = isBooker(row, profileId) ? 'booker' : 'manager';
     await applyCancellation(transaction, [row], cause, {actorId: profileId, groupId, now});
     return {...reservation, status: 'cancelled', cancellationCause: cause};
   });
@@ -65,7 +65,8 @@ export async function cancelFutureCourtBookings(
   source: NotificationSource,
 ): Promise<void> {
   const {now} = source;
-  const rows = await findCourtReservations(transaction, courtId, {startsAt: now, endsAt: null});
+  const period = {startsAt: now, endsAt: null};
+  const rows = await findCourtReservations(transaction, courtId, period, null);
   const bookings = rows.filter(row => isFutureBooking(row, now));
   await applyCancellation(transaction, bookings, 'court_deactivated', source);
 }

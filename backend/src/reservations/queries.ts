@@ -64,15 +64,16 @@ export function findSlotReservations(
   );
 }
 
-/** Returns the active bookings and blocks that overlap the period. */
+/** Returns the active bookings and blocks that overlap the period; all of them if `rowCount` is null. */
 export function findCourtReservations(
   database: Queryable,
   courtId: string,
   {startsAt, endsAt}: {startsAt: Date; endsAt: Date | null},
+  rowCount: number | null,
 ): Promise<ReservationRow[]> {
   return database.query<ReservationRow>(
-    `${RESERVATIONS_SQL} WHERE ${OVERLAPS_PERIOD_SQL} ORDER BY starts_at`,
-    [courtId, startsAt, endsAt],
+    `${RESERVATIONS_SQL} WHERE ${OVERLAPS_PERIOD_SQL} ORDER BY starts_at LIMIT $4`,
+    [courtId, startsAt, endsAt, rowCount],
   );
 }
 

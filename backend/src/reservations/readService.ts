@@ -1,4 +1,4 @@
-import {isParticipant, type Reservation} from '@tramline/domain';
+import {isParticipant, MAX_LISTED_RESERVATION_COUNT, type Reservation} from '@tramline/domain';
 import moment from 'moment';
 import type {Context} from '../context';
 import {requireCourt, requireCourtManager, type CourtCaller} from '../courts/accessService';
@@ -41,6 +41,7 @@ export async function listCourtReservations(
 ): Promise<Reservation[]> {
   await requireCourtManager(database, await requireCourt(database, courtId), profileId);
   const now = clock.getNow();
-  const rows = await findCourtReservations(database, courtId, {startsAt: now, endsAt: null});
+  const period = {startsAt: now, endsAt: null};
+  const rows = await findCourtReservations(database, courtId, period, MAX_LISTED_RESERVATION_COUNT);
   return rows.map(row => formatReservation(row, now));
 }

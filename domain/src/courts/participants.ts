@@ -13,6 +13,11 @@ export function isParticipant(reservation: ReservationPlayers, profileId: string
   return listParticipants(reservation).some(player => player.profileId === profileId);
 }
 
+/** The manager who created a block is not its booker. */
+export function isBooker({bookedBy, blockReason}: ReservationPlayers, profileId: string): boolean {
+  return blockReason === null && bookedBy.profileId === profileId;
+}
+
 /** Drops repeated ids and the booker's own. */
 export function listLinkedPlayerIds(
   {playerIds}: CreateReservationRequest,

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {createTextSchema, dateSchema, idSchema} from '../common/schemas';
+import {createTextSchema, dateSchema, idSchema, MIN_DATE} from '../common/schemas';
 
 export const SURFACES = ['clay', 'hard', 'grass', 'other'] as const;
 export const SLOT_LENGTHS_MINUTES = [30, 60] as const;
@@ -7,6 +7,7 @@ export const MAX_COURT_COUNT = 50;
 export const MAX_COURT_NAME_LENGTH = 40;
 export const MAX_BLOCK_REASON_LENGTH = 80;
 export const MAX_LINKED_PLAYER_COUNT = 3;
+export const MAX_LISTED_RESERVATION_COUNT = 500;
 export const DEFAULT_COURT_HOURS = {
   openingTime: '07:00',
   closingTime: '22:00',
@@ -16,7 +17,14 @@ export const DEFAULT_COURT_HOURS = {
 const wallClockTimeSchema = z
   .string()
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'must be HH:mm, from 00:00 to 24:00');
-const instantSchema = z.iso.datetime({offset: true});
+// These bounds keep the year at four digits in every time zone.
+const MAX_DATE = '9999-01-01';
+const instantSchema = z.iso
+  .datetime({offset: true})
+  .refine(
+    instant => instant >= MIN_DATE && instant < MAX_DATE,
+    `must be between ${MIN_DATE} and ${MAX_DATE}`,
+  );
 
 /** Checks types and ranges only; `validateOpeningHours` checks the rule. */
 export const courtInputSchema = z.object({
@@ -64,7 +72,7 @@ export const blockInputSchema = blockPeriodSchema.extend({
 export const createBlockSchema = blockInputSchema.extend({
   id: idSchema,
   /** The bookings under the block that the caller has seen, and agrees to cancel. */
-  cancelReservationIds: z.array(idSchema).default([]),
+  cancelReservationIds: z.array(idSchema).max(MAX_LISTED_RESERVATION_COUNT).default([]),
 });
 
 export type Surface = (typeof SURFACES)[number];

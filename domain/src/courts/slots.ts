@@ -32,6 +32,7 @@ export function divideIntoSlots<Item extends Period & {blockReason: string | nul
   reservations: Item[],
 ): (Period & {reservation: Item | null})[] {
   const gridTimestamps = listGridTimestamps(openingPeriod, slotMinutes);
+  const gridPeriod = {...openingPeriod, endsAt: new Date(Math.max(...gridTimestamps))};
   const reservedTimestamps = reservations.flatMap(({startsAt, endsAt}) => [
     startsAt.getTime(),
     endsAt.getTime(),
@@ -44,7 +45,7 @@ export function divideIntoSlots<Item extends Period & {blockReason: string | nul
     const period = {startsAt: new Date(start), endsAt: new Date(end)};
     const reservation = reservations.find(item => arePeriodsOverlapping(item, period)) ?? null;
     const isListed = reservation
-      ? reservation.blockReason === null || arePeriodsOverlapping(period, openingPeriod)
+      ? reservation.blockReason === null || arePeriodsOverlapping(period, gridPeriod)
       : gridTimestamps.includes(start) && gridTimestamps.includes(end);
     return isListed ? [{...period, reservation}] : [];
   });

@@ -21,6 +21,7 @@ export type CourtErrorCode =
   | 'block_in_past'
   | 'block_too_long'
   | 'block_overlap'
+  | 'block_conflict_limit_exceeded'
   | 'block_conflicts_changed';
 
 export type CancellationCause =
