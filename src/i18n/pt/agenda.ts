@@ -1,6 +1,105 @@
 import type * as en from '../en/agenda';
 
-export const agenda: typeof en.agenda = {};
+export const agenda: typeof en.agenda = {
+  offline: 'Você está offline. Conecte-se para reservar.',
+  noCourtsTitle: 'Nenhuma quadra para reservar',
+  noCourtsMessage: 'A agenda abre quando um administrador adicionar uma quadra.',
+  pickDate: 'Escolher data',
+  groupTime: 'Horários do grupo (UTC%{offset})',
+  pickFixtureSlot: 'Escolha o horário do jogo contra %{name}.',
+  free: 'Livre',
+  freeAt: '%{time}, livre',
+  past: 'Já passou',
+  yourBooking: 'Sua reserva',
+  blockedFor: 'Bloqueio · %{reason}',
+  noSlotsLeft: 'Sem mais horários hoje',
+  seeTomorrow: 'Ver amanhã',
+  minutes: '%{minutes} min',
+  hours: {
+    one: '1 hora',
+    other: '%{count} horas',
+  },
+  hoursAndMinutes: '%{hours}h%{minutes}',
+  deadlineFormat: 'ddd, D [de] MMM, [às] HH:mm',
+  withPlayers: 'com %{names}',
+  duration: 'Duração',
+  optional: 'Opcional',
+  addPlayers: 'Adicionar jogadores',
+  searchMembers: 'Buscar membros',
+  chosenCount: '%{chosen} de %{max} escolhidos',
+  noMembers: 'Nenhum outro membro encontrado.',
+  fixture: 'Jogo da barragem',
+  linkFixture: 'Vincular jogo da barragem',
+  against: 'Contra %{name}',
+  noFixture: 'Nenhum jogo',
+  quota: 'Esta será sua reserva %{number} de %{max}.',
+  quotaReached: {
+    one: 'Você pode ter 1 reserva por vez. Jogue ou cancele para reservar de novo.',
+    other: 'Você pode ter %{count} reservas por vez. Jogue ou cancele uma para reservar de novo.',
+  },
+  slotTooLong:
+    'Os horários desta quadra passam do limite de %{duration} do grupo. Fale com um administrador.',
+  cancelUntil: 'Você pode cancelar até %{deadline}.',
+  cancelAnyTime: 'Como você gerencia as quadras, pode cancelar quando quiser.',
+  cannotBeCancelled: 'Começa em breve, então não será possível cancelar.',
+  bookCourt: 'Reservar quadra',
+  blockInstead: 'Ou bloquear a quadra',
+  booked: 'Reserva feita: %{court}, %{time}.',
+  myBookings: 'Minhas reservas',
+  sections: {
+    upcoming: 'Próximas',
+    finished: 'Últimos 7 dias',
+  },
+  noScoreYet: 'Ainda sem placar',
+  noBookingsTitle: 'Nenhuma reserva ainda',
+  noBookingsMessage: 'Toque em um horário livre na agenda para reservar.',
+  findSlot: 'Ver horários livres',
+  addScore: 'Lançar placar',
+  seeMatch: 'Ver a partida',
+  groupAgenda: 'Agenda do grupo',
+  seeStandings: 'Classificação e jogos',
+  kinds: {
+    booking: 'Reserva',
+    block: 'Bloqueio',
+  },
+  bookerRole: {
+    booking: 'Reservou a quadra',
+    block: 'Bloqueou a quadra',
+  },
+  phases: {
+    upcoming: 'Agendado',
+    inProgress: 'Em andamento',
+    finished: 'Encerrado',
+    cancelled: 'Cancelado',
+  },
+  causes: {
+    booker: 'Cancelado por quem fez a reserva.',
+    manager: 'Cancelado por quem gerencia as quadras.',
+    block: 'Cancelado porque a quadra foi bloqueada nesse horário.',
+    court_deactivated: 'Cancelado porque a quadra foi desativada.',
+    membership_ended: 'Cancelado porque quem reservou não está mais no grupo.',
+  },
+  cancellation: {
+    booking: {
+      action: 'Cancelar reserva',
+      title: 'Cancelar esta reserva?',
+      message:
+        'O horário fica livre para outros membros, e quem mais estiver na reserva será avisado.',
+      confirm: 'Sim, cancelar',
+      keep: 'Manter reserva',
+      done: 'Reserva cancelada.',
+    },
+    block: {
+      action: 'Remover bloqueio',
+      title: 'Remover este bloqueio?',
+      message:
+        'Os membros poderão reservar esses horários de novo. As reservas canceladas pelo bloqueio não voltam.',
+      confirm: 'Sim, remover',
+      keep: 'Manter bloqueio',
+      done: 'Bloqueio removido.',
+    },
+  },
+};
 
 export const agendaErrors: typeof en.agendaErrors = {
   court_hours_invalid: 'Defina o fechamento pelo menos um horário depois da abertura.',
@@ -24,4 +123,6 @@ export const agendaErrors: typeof en.agendaErrors = {
   block_too_long: 'Um bloqueio pode durar até 90 dias.',
   block_overlap: 'A quadra já está bloqueada em parte desse período.',
   block_conflicts_changed: 'Alguém acabou de reservar nesse período. Confira a lista de novo.',
+  block_conflict_limit_exceeded:
+    'Esse período tem reservas demais para cancelar de uma vez. Bloqueie um menor.',
 };

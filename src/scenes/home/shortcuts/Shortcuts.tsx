@@ -6,12 +6,14 @@ import {useAttentionShortcut} from './useAttentionShortcut';
 import {useConfirmationShortcut} from './useConfirmationShortcut';
 import {useDivisionShortcut} from './useDivisionShortcut';
 import {useReservationShortcut} from './useReservationShortcut';
+import {useScoreShortcut} from './useScoreShortcut';
 
 /** What the player should look at next, most urgent first. */
 export function Shortcuts(): ReactNode {
   const shortcuts = [
     useAttentionShortcut(),
     useConfirmationShortcut(),
+    useScoreShortcut(),
     useReservationShortcut(),
     useDivisionShortcut(),
   ].filter(shortcut => shortcut !== null);
