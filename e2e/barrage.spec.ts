@@ -1,0 +1,70 @@
+import {expect, test} from '@playwright/test';
+import {createActiveSeason} from '../dev/testing/seasonFixtures';
+import {getButton, getText, setOnline, signIn, tapButton} from './support/app';
+import {pickScores} from './support/matches';
+import {expectStandings, openMyDivision} from './support/seasons';
+
+test('a score that is added from a fixture counts once the opponent confirms it', async ({
+  page,
+}) => {
+  const {tom, paulo, fetchFixture} = await createActiveSeason();
+  await signIn(page, paulo);
+  await openMyDivision(page);
+  await tapButton(page, 'Add score against Tom Berg');
+  await pickScores(page, '6–2', '6–1');
+  await tapButton(page, 'Save match');
+  await expect(getText(page, 'Pending')).toBeVisible();
+  await tom.post(`/matches/${(await fetchFixture(tom, paulo)).matchId}/confirm`, {version: 1});
+
+  await tapButton(page, /^Summer · Division 1/);
+
+  await expectStandings(page, ['Paulo Nunes', 'Tom Berg', 'Ana Ribeiro', 'Marta Silva']);
+});
+
+test('"My division" returns to the own division', async ({page}) => {
+  await signIn(page, (await createActiveSeason(undefined, 2)).nina);
+  await openMyDivision(page);
+  await tapButton(page, 'Division 1');
+  await expectStandings(page, ['Ana Ribeiro']);
+
+  await tapButton(page, 'My division');
+
+  await expectStandings(page, ['Iris Chen', 'Leo Costa', 'Nina Okafor', 'Eva Lind']);
+});
+
+test('the form offers the fixture after a cold start without signal', async ({page}) => {
+  const {tom, marta, fetchFixture} = await createActiveSeason();
+  await signIn(page, tom);
+  await expect(getText(page, 'Division 1 · 3 to play')).toBeVisible();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('getOpenFixtures'));
+  await setOnline(page, false);
+  await page.reload();
+
+  await tapButton(page, 'Add match');
+  await tapButton(page, 'Add opponent');
+  await page.getByRole('dialog').getByRole('button', {name: 'Marta Silva'}).click();
+  await pickScores(page, '6–2', '6–1');
+  await page.getByRole('switch', {name: 'Counts for the barrage'}).click();
+  await tapButton(page, 'Save match');
+  await setOnline(page, true);
+
+  await expect.poll(() => fetchFixture(tom, marta)).toMatchObject({status: 'played'});
+});
+
+test('a queued result whose fixture was taken meanwhile is saved without it', async ({page}) => {
+  const {ana, tom, marta, findFixtureId} = await createActiveSeason();
+  await signIn(page, tom);
+  await openMyDivision(page);
+  await tapButton(page, 'Add score against Marta Silva');
+  await pickScores(page, '6–2', '6–1');
+  await ana.post(`/fixtures/${findFixtureId(tom, marta)}/walkover`, {winnerId: marta.id});
+  await tapButton(page, 'Save match');
+  await expect(getText(page, 'This barrage fixture already has a result.').first()).toBeVisible();
+
+  await tapButton(page, 'Fix match');
+  await tapButton(page, 'Save match');
+
+  await expect
+    .poll(async () => (await tom.get('/matches')).body.items)
+    .toMatchObject([{fixtureId: null}]);
+});
