@@ -1,6 +1,5 @@
-import type {FlashListRef} from '@shopify/flash-list';
 import type {DisplayedMatch} from '@tramline/domain';
-import {useEffect, useMemo, useRef, type ReactElement, type ReactNode} from 'react';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatMonth} from '@/i18n/dates';
 import {MatchCard} from '../MatchCard/MatchCard';
@@ -14,7 +13,6 @@ type MatchListRow = DisplayedMatch | string;
 interface MatchListProps {
   matches: DisplayedMatch[];
   ownProfileId: string;
-  /** The list returns to its first row when this value changes. */
   scrollResetKey?: string;
   emptyState: ReactElement;
   footer: ReactElement | null;
@@ -40,12 +38,7 @@ export function MatchList({
   onEndReached,
   onRefresh,
 }: MatchListProps): ReactNode {
-  const listRef = useRef<FlashListRef<MatchListRow>>(null);
   const rows = useMemo(() => insertMonthHeaders(matches), [matches]);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [scrollResetKey]);
 
   function renderRow({item}: {item: MatchListRow}): ReactElement {
     return typeof item === 'string' ? (
@@ -61,7 +54,7 @@ export function MatchList({
 
   return (
     <ListContent
-      ref={listRef}
+      scrollResetKey={scrollResetKey}
       testID="match-list"
       data={rows}
       renderItem={renderRow}

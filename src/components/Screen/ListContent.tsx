@@ -1,5 +1,5 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
-import type {ReactNode, Ref} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useStyles} from './styles';
 import {useRefreshControl} from './useRefreshControl';
 
@@ -7,16 +7,28 @@ import {useRefreshControl} from './useRefreshControl';
 const SHOW_NEW_ROWS = {disabled: true};
 
 interface ListContentProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
-  ref?: Ref<FlashListRef<Item>>;
+  /** The list returns to its first row when this value changes. */
+  scrollResetKey?: string;
   onRefresh?: () => Promise<unknown>;
 }
 
 /** The virtualised counterpart of `ScrollContent`. */
-export function ListContent<Item>({onRefresh, ...listProps}: ListContentProps<Item>): ReactNode {
+export function ListContent<Item>({
+  scrollResetKey,
+  onRefresh,
+  ...listProps
+}: ListContentProps<Item>): ReactNode {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_NEW_ROWS}

@@ -14,6 +14,7 @@ interface ConfirmSheetProps extends PropsWithChildren {
   confirmVariant?: 'danger' | 'primary';
   cancelLabel?: string;
   isLoading?: boolean;
+  isDisabled?: boolean;
   /** Closes the sheet itself, so that it can stay open while a request is in flight. */
   onConfirm: () => void;
 }
@@ -26,6 +27,7 @@ export function ConfirmSheet({
   confirmVariant = 'danger',
   cancelLabel = translate('common.cancel'),
   isLoading,
+  isDisabled,
   onConfirm,
   children,
 }: ConfirmSheetProps): ReactNode {
@@ -39,6 +41,7 @@ export function ConfirmSheet({
             variant={confirmVariant}
             label={confirmLabel}
             isLoading={isLoading}
+            isDisabled={isDisabled}
             onPress={onConfirm}
           />
           <Button variant="secondary" label={cancelLabel} onPress={controller.close} />
