@@ -10,6 +10,7 @@ import type {Preferences} from '@/data/preferencesSlice';
 import {useStoreLoader} from '@/data/useStoreLoader';
 import {RootNavigator} from '@/navigation/RootNavigator';
 import {LaunchScene} from '@/scenes/launch/LaunchScene';
+import {PhotoLoaderProvider} from '@/scenes/shared/PhotoLoaderProvider';
 import type {Services} from '@/services';
 import {ServicesContext} from '@/services/ServicesContext';
 import {ThemeContext, THEMES} from '@/theme';
@@ -47,7 +48,9 @@ export function App({services}: {services: Services}): ReactNode {
           <ServicesContext value={services}>
             {store ? (
               <Provider store={store}>
-                <LoadedApp />
+                <PhotoLoaderProvider apiClient={store.apiClient}>
+                  <LoadedApp />
+                </PhotoLoaderProvider>
               </Provider>
             ) : (
               <ThemeProvider preference="system">

@@ -4,6 +4,7 @@ import type {Connectivity} from '@/services/connectivity';
 import type {KeyValueStorage} from '@/services/keyValueStorage';
 import {createFakePushService} from '../stand-ins/fakePushService';
 import {createStorageTokenStore} from '../stand-ins/storageTokenStore';
+import {browserPhotoPicker} from './browserPhotoPicker';
 
 const storage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -24,9 +25,13 @@ const connectivity: Connectivity = {
 
 export const browserServices: Services = {
   transport: createHttpTransport('/api'),
+  apiImages: {
+    buildSource: (path, accessToken) => ({uri: `/api${path}?accessToken=${accessToken}`}),
+  },
   connectivity,
   storage,
   tokenStore: createStorageTokenStore(storage),
+  photoPicker: browserPhotoPicker,
   push: createFakePushService(),
   sharing: {shareText: text => navigator.clipboard.writeText(text)},
 };

@@ -1,3 +1,4 @@
+import type {ClientRequest} from 'node:http';
 import path from 'node:path';
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
@@ -32,6 +33,14 @@ function createWorkletsPlugin(): Plugin {
   };
 }
 
+/** A browser's image request has no bearer header, so the preview puts the token in its query. */
+function authorizeImageRequest(request: ClientRequest): void {
+  const accessToken = request.path.match(/\?accessToken=([\w-]+)$/)?.[1];
+  if (accessToken) {
+    request.setHeader('Authorization', `Bearer ${accessToken}`);
+  }
+}
+
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   cacheDir: '../../build/vite',
@@ -51,7 +60,11 @@ export default defineConfig(({mode}) => ({
   server: {
     host: '127.0.0.1',
     proxy: {
-      '/api/': {target: process.env.TRAMLINE_API_URL, rewrite: url => url.slice('/api'.length)},
+      '/api/': {
+        target: process.env.TRAMLINE_API_URL,
+        rewrite: url => url.slice('/api'.length),
+        configure: proxy => proxy.on('proxyReq', authorizeImageRequest),
+      },
     },
   },
 }));

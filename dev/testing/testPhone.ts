@@ -1,6 +1,7 @@
 import {api} from '@/data/api';
 import {subscribeToDeviceEvents} from '@/data/deviceEvents';
 import {loadStore} from '@/data/store';
+import {createNativeApiImages} from '@/services/apiImages';
 import {createHttpTransport, NETWORK_FAILURE} from '@/services/apiTransport';
 import {createFakePushService} from '../stand-ins/fakePushService';
 import {createManualConnectivity} from '../stand-ins/manualConnectivity';
@@ -14,9 +15,11 @@ export function createTestPhone(
   serverTransport = createHttpTransport(process.env.TRAMLINE_API_URL),
 ) {
   const phone = {
+    apiImages: createNativeApiImages(process.env.TRAMLINE_API_URL),
     connectivity: createManualConnectivity(),
     storage: createMemoryStorage(),
     tokenStore: createStorageTokenStore(createMemoryStorage()),
+    photoPicker: {pickPhoto: jest.fn(), openPermissionSettings: jest.fn()},
     push: createFakePushService(),
     sharing: {shareText: jest.fn()},
     /** A test replaces this to lose, delay or answer requests. */

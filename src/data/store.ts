@@ -41,7 +41,7 @@ export type AppThunk<Result = void> = ThunkAction<
   ThunkDependencies,
   UnknownAction
 >;
-export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+export type AppStore = Store<RootState> & {dispatch: AppDispatch; apiClient: ApiClient};
 
 /** Creates the store from the phone's storage. Rejects, with nothing overwritten, if a read fails. */
 export async function loadStore(services: Services): Promise<AppStore> {
@@ -58,7 +58,7 @@ export async function loadStore(services: Services): Promise<AppStore> {
     flushQueue: () => persistor.flush().then(matchQueue.waitForWrite),
   };
 
-  const store: AppStore = configureStore({
+  const store: Omit<AppStore, 'apiClient'> = configureStore({
     reducer: {
       api: api.reducer,
       session: session.reducer,
@@ -82,5 +82,5 @@ export async function loadStore(services: Services): Promise<AppStore> {
   });
   await Promise.all([session, matchQueue, preferences].map(slice => slice.waitForRead()));
   await store.dispatch(restoreSession());
-  return store;
+  return {...store, apiClient: dependencies.apiClient};
 }

@@ -1,4 +1,4 @@
-import {createHttpTransport, REQUEST_TIMEOUT_MS} from './apiTransport';
+import {createHttpTransport} from './apiTransport';
 
 const transport = createHttpTransport('https://api.example.com');
 const fetchMock = jest.spyOn(global, 'fetch');
@@ -14,16 +14,21 @@ it.each([200, 403, 502])(
   },
 );
 
-it('aborts a request at the timeout', async () => {
+it.each([
+  ['a request', 10_000, {}],
+  ['an upload', 60_000, {formData: new FormData()}],
+])('aborts %s after %i ms', async (_description, timeoutMs, overrides) => {
   jest.useFakeTimers();
   fetchMock.mockImplementation(
     (_url, {signal}) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
   );
+  const startTime = Date.now();
 
-  const result = transport.sendRequest({path: '/me'});
-  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+  const result = transport.sendRequest({path: '/me', ...overrides});
+  jest.runAllTimers();
 
   expect(await result).toEqual({error: {status: null, code: 'timeout'}});
+  expect(Date.now() - startTime).toBe(timeoutMs);
 });
 
 it('encodes query values and omits absent ones', async () => {

@@ -1,6 +1,7 @@
 import type {ErrorResponse, RequestError} from '@tramline/domain';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 const STATUSES_WITHOUT_BODY = [202, 204];
 
 export interface ApiRequest {
@@ -8,6 +9,8 @@ export interface ApiRequest {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   query?: Record<string, string | number | null | undefined>;
   body?: object;
+  /** Sent as a multipart body, instead of the JSON `body`. */
+  formData?: FormData;
   accessToken?: string;
 }
 
@@ -41,9 +44,10 @@ async function parseResponse<Data>(response: Response): Promise<ApiResult<Data>>
 
 export function createHttpTransport(apiUrl: string): ApiTransport {
   return {
-    async sendRequest({path, method = 'GET', query, body, accessToken}) {
+    async sendRequest({path, method = 'GET', query, body, formData, accessToken}) {
       const controller = new AbortController();
-      const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+      const timeoutMs = formData ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+      const timer = setTimeout(() => controller.abort(), timeoutMs);
       try {
         const response = await fetch(apiUrl + path + buildQueryString(query), {
           method,
@@ -51,7 +55,7 @@ export function createHttpTransport(apiUrl: string): ApiTransport {
             ...(body && {'Content-Type': 'application/json'}),
             ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
           },
-          body: body && JSON.stringify(body),
+          body: body ? JSON.stringify(body) : formData,
           signal: controller.signal,
         });
         return await parseResponse(response);

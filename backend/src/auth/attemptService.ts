@@ -1,3 +1,4 @@
+import type {ErrorCode} from '@tramline/domain';
 import moment from 'moment';
 import type {Context} from '../context';
 import type {Queryable} from '../database/database';
@@ -15,6 +16,7 @@ const MAX_WINDOW_HOURS = 24;
 
 export interface AttemptPolicy {
   kind: string;
+  errorCode: ErrorCode;
   limits: {maxCount: number; windowMinutes: number}[];
 }
 
@@ -32,7 +34,7 @@ export async function recordAttempt(
       const windowStart = moment(now).subtract(windowMinutes, 'minutes').toDate();
       if ((await countAttemptsSince(transaction, key, windowStart)) >= maxCount) {
         const message = `${policy.kind} attempts exceed ${maxCount} in ${windowMinutes} minutes`;
-        throw new HttpError(429, 'rate_limited', message);
+        throw new HttpError(429, policy.errorCode, message);
       }
     }
     await insertAttempt(transaction, key, now);

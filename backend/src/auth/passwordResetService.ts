@@ -23,6 +23,7 @@ import {deleteAllSessions} from './sessionQueries';
 
 const RESET_CODE_POLICY: AttemptPolicy = {
   kind: 'reset_code',
+  errorCode: 'too_many_reset_codes',
   limits: [
     {maxCount: 3, windowMinutes: 60},
     {maxCount: 10, windowMinutes: 24 * 60},

@@ -10,6 +10,7 @@ import {startSession} from './sessionService';
 
 export const SIGN_IN_POLICY: AttemptPolicy = {
   kind: 'sign_in',
+  errorCode: 'rate_limited',
   limits: [{maxCount: 10, windowMinutes: 15}],
 };
 

@@ -15,6 +15,7 @@ export type AccountErrorCode =
   | 'email_taken'
   | 'invalid_credentials'
   | 'wrong_password'
+  | 'too_many_reset_codes'
   | 'reset_code_wrong'
   | 'reset_code_expired'
   | 'reset_code_locked'

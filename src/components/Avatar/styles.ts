@@ -8,4 +8,5 @@ export const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     overflow: 'hidden',
   },
+  photo: {position: 'absolute', width: '100%', height: '100%'},
 });

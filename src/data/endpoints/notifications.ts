@@ -17,14 +17,26 @@ export const notificationsApi = api.injectEndpoints({
       query: lastSeenId => ({method: 'POST', path: '/notifications/read', body: {lastSeenId}}),
       invalidatesTags: ['UnreadCount'],
     }),
+    // It provides no tag: a refetch after one toggle would overwrite the next toggle's update.
     getNotificationSettings: build.query<NotificationSettings, void>({
       query: () => ({path: '/me/notification-settings'}),
-      providesTags: ['Notification'],
     }),
     updateNotificationSettings: build.mutation<NotificationSettings, Partial<NotificationSettings>>(
       {
         query: body => ({method: 'PATCH', path: '/me/notification-settings', body}),
         invalidatesTags: ['Notification', 'UnreadCount'],
+        onQueryStarted(patch, {dispatch, queryFulfilled}) {
+          const optimisticUpdate = dispatch(
+            notificationsApi.util.updateQueryData(
+              'getNotificationSettings',
+              undefined,
+              settings => {
+                Object.assign(settings, patch);
+              },
+            ),
+          );
+          queryFulfilled.catch(optimisticUpdate.undo);
+        },
       },
     ),
   }),

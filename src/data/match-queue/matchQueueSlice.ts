@@ -1,7 +1,7 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Match, RequestError} from '@tramline/domain';
 import {matchesApi} from '../endpoints/matches';
-import {sessionEnded, sessionStarted} from '../session/sessionSlice';
+import {accountDeleted, sessionEnded, sessionStarted} from '../session/sessionSlice';
 
 /** Longer than any list request that was already in flight when the entry synced. */
 const SYNCED_ENTRY_RETENTION_MS = 60_000;
@@ -73,6 +73,9 @@ export const matchQueueSlice = createSlice({
     });
     builder.addCase(sessionEnded, state => {
       state.entries = state.entries.filter(entry => entry.status !== 'synced');
+    });
+    builder.addCase(accountDeleted, (state, {payload: profileId}) => {
+      state.entries = state.entries.filter(entry => entry.match.createdBy !== profileId);
     });
     builder.addMatcher(matchesApi.endpoints.getRecentMatches.matchFulfilled, (state, {meta}) => {
       const cutoff = meta.fulfilledTimeStamp - SYNCED_ENTRY_RETENTION_MS;

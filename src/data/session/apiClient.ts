@@ -9,6 +9,8 @@ const UNAUTHENTICATED: RequestError = {status: 401, code: 'unauthenticated'};
 export interface ApiClient {
   getSession(): Session | null;
   setSession(session: Session | null): void;
+  /** Calls `listener` after each sign-in, refresh and sign-out. Returns the unsubscribe function. */
+  subscribeToSession(listener: () => void): () => void;
   sendRequest<Data>(request: ApiRequest): Promise<ApiResult<Data>>;
 }
 
@@ -18,6 +20,12 @@ export function createApiClient(
 ): ApiClient {
   let session: Session | null = null;
   const runRefresh = createSingleFlight<RequestError | null>();
+  const sessionListeners = new Set<() => void>();
+
+  function setSession(nextSession: Session | null): void {
+    session = nextSession;
+    sessionListeners.forEach(listener => listener());
+  }
 
   async function refreshSession(expiredSession: Session): Promise<RequestError | null> {
     const body = {refreshToken: expiredSession.refreshToken};
@@ -43,7 +51,7 @@ export function createApiClient(
       return {status: null, code: 'storage'};
     }
     if (session === expiredSession) {
-      session = result.data;
+      setSession(result.data);
     }
     return null;
   }
@@ -82,8 +90,10 @@ export function createApiClient(
 
   return {
     getSession: () => session,
-    setSession(nextSession) {
-      session = nextSession;
+    setSession,
+    subscribeToSession(listener) {
+      sessionListeners.add(listener);
+      return () => sessionListeners.delete(listener);
     },
     sendRequest,
   };

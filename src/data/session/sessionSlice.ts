@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 interface SessionState {
   /** The signed-in profile. Its tokens are in the keychain, never in the store. */
@@ -17,3 +17,6 @@ export const sessionSlice = createSlice({
 });
 
 export const {sessionStarted, sessionEnded} = sessionSlice.actions;
+
+/** Its payload is the profile id. */
+export const accountDeleted = createAction<string>('session/accountDeleted');

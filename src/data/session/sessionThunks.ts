@@ -1,7 +1,7 @@
 import type {Credentials, Session} from '@tramline/domain';
 import {api} from '../api';
 import type {AppThunk} from '../store';
-import {sessionEnded, sessionStarted} from './sessionSlice';
+import {accountDeleted, sessionEnded, sessionStarted} from './sessionSlice';
 
 /** Rejects with a `RequestError` when the server refuses the credentials or cannot be reached. */
 export function authenticateUser(
@@ -39,6 +39,18 @@ export function signOut(): AppThunk<Promise<void>> {
     // Not awaited: signing out must work without a connection.
     apiClient.sendRequest({method: 'POST', path: '/auth/signout', body});
     return dispatch(endLocalSession());
+  };
+}
+
+/** Rejects with a `RequestError` when the server refuses the password or cannot be reached. */
+export function deleteAccount(profileId: string, password: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {apiClient}) => {
+    const {error} = await apiClient.sendRequest({method: 'DELETE', path: '/me', body: {password}});
+    if (error) {
+      throw error;
+    }
+    dispatch(accountDeleted(profileId));
+    await dispatch(endLocalSession());
   };
 }
 

@@ -15,12 +15,10 @@ export const auth = {
   forgot: {
     link: 'Forgot password?',
     title: 'Reset password',
-    step: 'Step %{step} of 2',
     heading: 'Get back on court',
     message: "Enter your account's e-mail and we'll send you a six-digit code.",
     send: 'Send code',
     haveCode: 'I already have a code',
-    tooManyCodes: "You've asked for several codes. Use the newest one, or try again later.",
   },
   reset: {
     heading: 'Check your e-mail',
@@ -43,6 +41,7 @@ export const authErrors = {
   email_taken: 'That e-mail already has an account. Sign in instead.',
   invalid_credentials: "That e-mail and password don't match.",
   wrong_password: "That isn't your password.",
+  too_many_reset_codes: "You've asked for several codes. Use the newest one, or try again later.",
   reset_code_wrong: "That code isn't right. Use the one in the newest e-mail.",
   reset_code_expired: 'That code has expired or was already used. Send a new one.',
   reset_code_locked: 'Too many wrong tries locked this code. Send a new one.',

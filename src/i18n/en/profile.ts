@@ -29,6 +29,7 @@ export const profile = {
     right: 'Right',
   },
   startingLevel: 'Starting level',
+  lockedLevel: 'Fixed at %{level}',
   lowerLevel: 'Lower level',
   raiseLevel: 'Raise level',
   setLevel: 'Set level to %{level}',

@@ -1,11 +1,11 @@
 export const settings = {
   title: 'Settings',
-  version: 'Version %{version}',
+  version: 'Tramline, version %{version}',
   offline: "You're offline. Changes to your account need a connection.",
   appearance: 'Appearance',
   theme: 'Theme',
   themes: {
-    system: 'Same as phone',
+    system: 'Auto',
     light: 'Light',
     dark: 'Dark',
   },
@@ -37,6 +37,7 @@ export const settings = {
   },
   account: 'Account',
   signOut: 'Sign out',
+  confirmSignOut: 'Yes, sign out',
   signOutTitle: 'Sign out of Tramline?',
   signOutMessage:
     "Your matches and groups stay in your account. You'll need your password to come back.",

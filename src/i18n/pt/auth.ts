@@ -18,12 +18,10 @@ export const auth: typeof en.auth = {
   forgot: {
     link: 'Esqueceu a senha?',
     title: 'Redefinir senha',
-    step: 'Etapa %{step} de 2',
     heading: 'Volte para a quadra',
     message: 'Digite o e-mail da sua conta e enviaremos um código de seis dígitos.',
     send: 'Enviar código',
     haveCode: 'Já tenho um código',
-    tooManyCodes: 'Você já pediu vários códigos. Use o mais recente ou tente mais tarde.',
   },
   reset: {
     heading: 'Confira seu e-mail',
@@ -46,6 +44,7 @@ export const authErrors: typeof en.authErrors = {
   email_taken: 'Esse e-mail já tem uma conta. Entre com ela.',
   invalid_credentials: 'E-mail e senha não conferem.',
   wrong_password: 'Essa não é a sua senha.',
+  too_many_reset_codes: 'Você já pediu vários códigos. Use o mais recente ou tente mais tarde.',
   reset_code_wrong: 'Código incorreto. Use o do e-mail mais recente.',
   reset_code_expired: 'Esse código expirou ou já foi usado. Peça um novo.',
   reset_code_locked: 'O código foi bloqueado após muitas tentativas. Peça um novo.',

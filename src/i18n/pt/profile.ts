@@ -31,6 +31,7 @@ export const profile: typeof en.profile = {
     right: 'Direita',
   },
   startingLevel: 'Nível inicial',
+  lockedLevel: 'Fixado em %{level}',
   lowerLevel: 'Diminuir nível',
   raiseLevel: 'Aumentar nível',
   setLevel: 'Definir nível %{level}',

@@ -2,12 +2,12 @@ import type * as en from '../en/settings';
 
 export const settings: typeof en.settings = {
   title: 'Ajustes',
-  version: 'Versão %{version}',
+  version: 'Tramline, versão %{version}',
   offline: 'Você está sem conexão. Alterações na conta precisam de internet.',
   appearance: 'Aparência',
   theme: 'Tema',
   themes: {
-    system: 'Igual ao celular',
+    system: 'Auto',
     light: 'Claro',
     dark: 'Escuro',
   },
@@ -39,6 +39,7 @@ export const settings: typeof en.settings = {
   },
   account: 'Conta',
   signOut: 'Sair',
+  confirmSignOut: 'Sim, sair',
   signOutTitle: 'Sair do Tramline?',
   signOutMessage:
     'Suas partidas e grupos continuam na sua conta. Você vai precisar da senha para voltar.',

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {TextField} from '@/components/TextField/TextField';
 import {translate} from '@/i18n';
+import {EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS} from './inputProps';
 import type {CredentialsViewModel} from './useCredentialsViewModel';
 
 export function CredentialFields({viewModel}: {viewModel: CredentialsViewModel}): ReactNode {
@@ -12,10 +13,7 @@ export function CredentialFields({viewModel}: {viewModel: CredentialsViewModel})
         name="email"
         label={translate('auth.email')}
         invalidMessage={translate('auth.emailInvalid')}
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        inputMode="email"
+        {...EMAIL_INPUT_PROPS}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={focusPassword}
@@ -26,11 +24,9 @@ export function CredentialFields({viewModel}: {viewModel: CredentialsViewModel})
         label={translate('auth.password')}
         hint={isSignUp ? translate('auth.passwordRule') : undefined}
         invalidMessage={translate(isSignUp ? 'auth.passwordRule' : 'auth.passwordMissing')}
-        secureTextEntry
-        autoCapitalize="none"
+        {...PASSWORD_INPUT_PROPS}
         autoComplete={isSignUp ? 'new-password' : 'current-password'}
-        autoCorrect={false}
-        returnKeyType="go"
+
         onSubmitEditing={() => submit()}
       />
     </>

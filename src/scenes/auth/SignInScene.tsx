@@ -18,6 +18,12 @@ export function SignInScene(): ReactNode {
         isLoading={viewModel.isSubmitting}
         onPress={viewModel.submit}
       />
+      <Button
+        variant="link"
+        size="small"
+        label={translate('auth.forgot.link')}
+        onPress={viewModel.openForgotPassword}
+      />
     </AuthLayout>
   );
 }

@@ -1,24 +1,18 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {signInSchema, signUpSchema, type Credentials, type RequestError} from '@tramline/domain';
+import {signInSchema, signUpSchema, type Credentials} from '@tramline/domain';
 import {useForm, type Control} from 'react-hook-form';
-import {SERVER_ERROR_TYPE} from '@/components/TextField/TextField';
 import {useAppDispatch} from '@/data/hooks';
 import {authenticateUser} from '@/data/session/sessionThunks';
-import {translateError} from '@/i18n';
 import {useAppNavigation, useRouteParams} from '../routes';
 import {useSubmit, type Submission} from '../shared/useSubmit';
-
-const ERROR_FIELDS: Partial<Record<RequestError['code'], keyof Credentials>> = {
-  email_taken: 'email',
-  invalid_credentials: 'password',
-  rate_limited: 'password',
-};
+import {createInlineErrorHandler} from './createInlineErrorHandler';
 
 export interface CredentialsViewModel extends Submission {
   control: Control<Credentials>;
   isSignUp: boolean;
   focusPassword: () => void;
   openSignUp: () => void;
+  openForgotPassword: () => void;
   goBack: () => void;
 }
 
@@ -32,17 +26,19 @@ export function useCredentialsViewModel(operation: 'signin' | 'signup'): Credent
     values: {email, password: ''},
   });
 
-  function showInlineError(error: RequestError): boolean {
-    const field = ERROR_FIELDS[error.code];
-    if (field) {
-      form.setError(field, {type: SERVER_ERROR_TYPE, message: translateError(error)});
-    }
-    return field !== undefined;
+  function openForgotPassword(): void {
+    // The forgotten password and its error must be gone when the reset returns here.
+    form.resetField('password');
+    navigation.navigate('ForgotPassword', {email: form.getValues('email')});
   }
 
   const submission = useSubmit(
     form.handleSubmit(credentials => dispatch(authenticateUser(operation, credentials))),
-    showInlineError,
+    createInlineErrorHandler(form.setError, {
+      email_taken: 'email',
+      invalid_credentials: 'password',
+      rate_limited: 'password',
+    }),
   );
 
   return {
@@ -51,6 +47,7 @@ export function useCredentialsViewModel(operation: 'signin' | 'signup'): Credent
     isSignUp,
     focusPassword: () => form.setFocus('password'),
     openSignUp: () => navigation.navigate('SignUp'),
+    openForgotPassword,
     goBack: navigation.goBack,
   };
 }

@@ -1,11 +1,14 @@
 import {MAX_NAME_LENGTH, type Hand} from '@tramline/domain';
+import Lock from 'lucide-react-native/icons/lock';
 import type {ReactNode} from 'react';
 import {Controller} from 'react-hook-form';
-import {Avatar} from '@/components/Avatar/Avatar';
 import {Button} from '@/components/Button/Button';
 import {Field} from '@/components/Field/Field';
 import {Header} from '@/components/Header/Header';
+import {IconTile} from '@/components/IconTile/IconTile';
 import {Column} from '@/components/Layout/Layout';
+import {ListGroup} from '@/components/ListGroup/ListGroup';
+import {ListRow} from '@/components/ListRow/ListRow';
 import {FormScreen} from '@/components/Screen/FormScreen';
 import {SegmentedControl} from '@/components/SegmentedControl/SegmentedControl';
 import {Text} from '@/components/Text/Text';
@@ -14,6 +17,7 @@ import {translate} from '@/i18n';
 import {DiscardSheet} from '../shared/DiscardSheet';
 import {OfflineBanner} from '../shared/OfflineBanner';
 import {LevelPicker} from './LevelPicker';
+import {PhotoField} from './photo/PhotoField';
 import {styles} from './styles';
 import {useProfileFormViewModel} from './useProfileFormViewModel';
 
@@ -30,9 +34,21 @@ function SetupHeader(): ReactNode {
   );
 }
 
+function LockedLevel({level}: {level: number}): ReactNode {
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon={Lock} />}
+        title={translate('profile.lockedLevel', {level: level.toFixed(1)})}
+        subtitle={translate('errors.starting_level_locked')}
+      />
+    </ListGroup>
+  );
+}
+
 export function ProfileFormScene(): ReactNode {
-  const {control, isSetup, isOnline, previewPlayer, exit, submit, isSubmitting, signOut} =
-    useProfileFormViewModel();
+  const viewModel = useProfileFormViewModel();
+  const {control, isSetup, isOnline, lockedLevel, exit, submit, isSubmitting, signOut} = viewModel;
   const handOptions = HANDS.map(value => ({value, label: translate(`profile.hands.${value}`)}));
 
   return (
@@ -56,7 +72,7 @@ export function ProfileFormScene(): ReactNode {
         />
       }>
       <Column gap="lg">
-        <Avatar player={previewPlayer} size={88} />
+        <PhotoField player={viewModel.previewPlayer} draft={viewModel.photoDraft} />
         <TextField
           control={control}
           name="displayName"
@@ -82,11 +98,15 @@ export function ProfileFormScene(): ReactNode {
           />
         </Field>
         <Field label={translate('profile.startingLevel')}>
-          <Controller
-            control={control}
-            name="startingLevel"
-            render={({field}) => <LevelPicker level={field.value} onChange={field.onChange} />}
-          />
+          {lockedLevel === null ? (
+            <Controller
+              control={control}
+              name="startingLevel"
+              render={({field}) => <LevelPicker level={field.value} onChange={field.onChange} />}
+            />
+          ) : (
+            <LockedLevel level={lockedLevel} />
+          )}
         </Field>
       </Column>
       {isSetup && (

@@ -3,6 +3,8 @@ import {SIZE, SPACING} from '@/theme';
 
 export const styles = StyleSheet.create({
   setupHeader: {padding: SPACING.lg, paddingTop: SPACING.xl},
+  photoActions: {flexShrink: 1},
+  failureAction: {flexGrow: 1, flexShrink: 1, marginTop: SPACING.xs},
   spread: {justifyContent: 'space-between'},
   levelTrack: {paddingHorizontal: SIZE.chip / 2},
   levelMarks: {gap: 0, justifyContent: 'space-between'},

@@ -1,0 +1,18 @@
+import type {RequestError} from '@tramline/domain';
+import type {FieldPath, FieldValues, UseFormSetError} from 'react-hook-form';
+import {SERVER_ERROR_TYPE} from '@/components/TextField/TextField';
+import {translateError} from '@/i18n';
+
+/** Builds the `showInlineError` of `useSubmit` from the field that each error code concerns. */
+export function createInlineErrorHandler<Values extends FieldValues>(
+  setError: UseFormSetError<Values>,
+  fieldsByErrorCode: Partial<Record<RequestError['code'], FieldPath<Values>>>,
+): (error: RequestError) => boolean {
+  return error => {
+    const field = fieldsByErrorCode[error.code];
+    if (field) {
+      setError(field, {type: SERVER_ERROR_TYPE, message: translateError(error)});
+    }
+    return field !== undefined;
+  };
+}
