@@ -1,5 +1,11 @@
 import {requireSuccess} from '../../../dev/testing/apiClient';
-import {confirmTestMatch, createPendingMatch} from '../../../dev/testing/matchFixtures';
+import {joinTestGroup} from '../../../dev/testing/groupFixtures';
+import {
+  buildPlayers,
+  confirmTestMatch,
+  createPendingMatch,
+  createTestMatch,
+} from '../../../dev/testing/matchFixtures';
 import {buildPhotoFile, uploadTestPhoto} from '../../../dev/testing/photoFixtures';
 import {setUpTestServer} from '../../../dev/testing/testServer';
 
@@ -65,7 +71,34 @@ it("replaces the name in other players' notifications", async () => {
   await deleteAccount(author);
 
   const {body} = await opponent.get('/notifications');
-  expect(body.items[0].actor.displayName).toBe('Deleted player');
+  const {actor} = body.items.find(({event}) => event.type === 'match_entered');
+  expect(actor.displayName).toBe('Deleted player');
+});
+
+it("keeps the opponent's level, also through a later replay", async () => {
+  const {author, opponent, match, group} = await createPendingMatch(server);
+  await confirmTestMatch(opponent, match);
+  const newcomer = await server.createUser();
+  await joinTestGroup(group.id, author, newcomer);
+  await deleteAccount(opponent);
+
+  const earlierMatch = await createTestMatch(author, {
+    playedOn: '2020-01-01',
+    players: buildPlayers(author, newcomer),
+  });
+  await confirmTestMatch(newcomer, earlierMatch);
+  await requireSuccess(author.delete(`/matches/${earlierMatch.id}`));
+
+  expect((await author.get('/me')).body.level).toBe(3.55);
+});
+
+it("makes the remaining member the admin of the account's group", async () => {
+  const {author, opponent, group} = await createPendingMatch(server);
+
+  await deleteAccount(author);
+
+  const {body} = await opponent.get(`/groups/${group.id}/members`);
+  expect(body.items).toMatchObject([{profileId: opponent.id, role: 'admin'}]);
 });
 
 it('returns 429 for the correct password after 10 wrong ones', async () => {

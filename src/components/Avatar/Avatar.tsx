@@ -1,7 +1,9 @@
-import {getInitials, type Player} from '@tramline/domain';
+import {DELETED_PLAYER_NAME, getInitials, type Player} from '@tramline/domain';
+import User from 'lucide-react-native/icons/user';
 import type {ReactNode} from 'react';
 import {Image, View} from 'react-native';
 import {AVATAR_COLORS, getInitialsStyle, pickColor, useTheme} from '@/theme';
+import {Icon} from '../Icon/Icon';
 import {Text} from '../Text/Text';
 import {AvatarPhoto} from './AvatarPhoto';
 import {styles} from './styles';
@@ -15,20 +17,22 @@ interface AvatarProps {
 
 /** The initials lie under the photo, so they show while it loads and if it fails to. */
 export function Avatar({player, size = 38, previewUri}: AvatarProps): ReactNode {
+  const {profileId, displayName, photoKey} = player;
   const {colors} = useTheme();
-  const backgroundColor = player.profileId
-    ? pickColor(AVATAR_COLORS, player.profileId)
-    : colors.control;
+  const backgroundColor = profileId ? pickColor(AVATAR_COLORS, profileId) : colors.control;
+  const color = profileId ? 'onPrimary' : 'textMuted';
+  const initials = displayName === DELETED_PLAYER_NAME ? '' : getInitials(displayName);
   return (
     <View aria-hidden style={[styles.avatar, {width: size, height: size, backgroundColor}]}>
-      <Text
-        allowFontScaling={false}
-        color={player.profileId ? 'onPrimary' : 'textMuted'}
-        style={getInitialsStyle(size)}>
-        {getInitials(player.displayName)}
-      </Text>
+      {initials ? (
+        <Text allowFontScaling={false} color={color} style={getInitialsStyle(size)}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon icon={User} color={color} size={size / 2} />
+      )}
       {/* Without the key, a recycled list row would keep the previous player's image. */}
-      {!!player.photoKey && <AvatarPhoto key={player.photoKey} photoKey={player.photoKey} />}
+      {!!photoKey && <AvatarPhoto key={photoKey} photoKey={photoKey} />}
       {!!previewUri && <Image source={{uri: previewUri}} style={styles.photo} />}
     </View>
   );

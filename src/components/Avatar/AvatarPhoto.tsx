@@ -1,25 +1,22 @@
-import {useContext, useState, type ReactNode} from 'react';
+import {useContext, useEffect, useState, type ReactNode} from 'react';
 import {Image} from 'react-native';
 import {PhotoLoaderContext} from './PhotoLoaderContext';
 import {styles} from './styles';
 
 export function AvatarPhoto({photoKey}: {photoKey: string}): ReactNode {
   const loader = useContext(PhotoLoaderContext);
-  const [failedRetryKey, setFailedRetryKey] = useState<string>();
-  if (!loader) {
+  const [hasFailed, setHasFailed] = useState(false);
+  useEffect(() => setHasFailed(false), [loader?.retryKey]);
+
+  if (!loader || hasFailed) {
     return null;
   }
-  if (failedRetryKey !== undefined && failedRetryKey !== loader.retryKey) {
-    setFailedRetryKey(undefined);
-  }
   return (
-    failedRetryKey === undefined && (
-      <Image
-        testID="avatar-photo"
-        source={loader.buildSource(photoKey)}
-        onError={() => setFailedRetryKey(loader.retryKey)}
-        style={styles.photo}
-      />
-    )
+    <Image
+      testID="avatar-photo"
+      source={loader.buildSource(photoKey)}
+      onError={() => setHasFailed(true)}
+      style={styles.photo}
+    />
   );
 }

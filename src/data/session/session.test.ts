@@ -1,5 +1,6 @@
 import {createMemoryStorage} from '@dev/stand-ins/memoryStorage';
-import {createSignedInStore, flushTasks} from '@dev/testing/storeFixtures';
+import {ANA_CREDENTIALS, createSignedInStore, flushTasks} from '@dev/testing/storeFixtures';
+import {authenticateUser, deleteAccount, signOut} from './sessionThunks';
 
 const UNAUTHENTICATED = {error: {status: 401, code: 'unauthenticated'}};
 
@@ -67,4 +68,33 @@ it('clears the tokens that the keychain kept across a reinstall', async () => {
 
   expect(app.getState().session.profileId).toBeNull();
   expect(await app.phone.tokenStore.readSession()).toBeNull();
+});
+
+describe('account deletion', () => {
+  beforeEach(async () => {
+    app.phone.interceptRequest = ({path}, forwardRequest) =>
+      path === '/matches' ? {error: {status: null, code: 'timeout'}} : forwardRequest();
+    await app.saveMatch(app.buildNewMatch());
+  });
+
+  async function deleteAccountAndRestart() {
+    await app.dispatch(deleteAccount(app.getState().session.profileId, ANA_CREDENTIALS.password));
+    await flushTasks();
+    await app.restart();
+  }
+
+  it("erases the account's queued matches", async () => {
+    await deleteAccountAndRestart();
+
+    expect(app.getState().matchQueue.entries).toEqual([]);
+  });
+
+  it("keeps another account's queued matches", async () => {
+    await app.dispatch(signOut());
+    await app.dispatch(authenticateUser('signup', {...ANA_CREDENTIALS, email: 'tom@example.com'}));
+
+    await deleteAccountAndRestart();
+
+    expect(app.getState().matchQueue.entries).toHaveLength(1);
+  });
 });

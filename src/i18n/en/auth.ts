@@ -32,7 +32,7 @@ export const auth = {
     resendIn: 'Send a new code in %{seconds} s',
     resent: 'New code sent. The earlier one no longer works.',
     submit: 'Change password',
-    done: 'Password changed. Sign in with the new one.',
+    done: 'Password changed. Sign in with it.',
   },
 };
 

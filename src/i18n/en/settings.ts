@@ -20,19 +20,19 @@ export const settings = {
     hint: 'What you turn off is still listed behind the bell, without alerting you.',
     matches: {
       title: 'Matches',
-      description: 'Results to confirm, edits and disputes',
+      description: 'Results, edits and disputes',
     },
     groups: {
       title: 'Groups',
-      description: 'Entry requests and changes to your role',
+      description: 'Entry requests and roles',
     },
     barrage: {
       title: 'Barrage',
-      description: 'Seasons that start or close, and walkovers',
+      description: 'Seasons and walkovers',
     },
     reservations: {
       title: 'Reservations',
-      description: 'Bookings that include you, and cancellations',
+      description: 'Bookings and cancellations',
     },
   },
   account: 'Account',
@@ -50,7 +50,7 @@ export const settings = {
     title: 'Your data',
     subtitle: 'What we keep, and why',
     heading: 'Only to run Tramline',
-    message: 'No ads and no tracking. Your data is never sold.',
+    message: 'There are no ads and no tracking, and your data is used for nothing else.',
     account: {
       title: 'E-mail and password',
       description:
@@ -75,7 +75,8 @@ export const settings = {
       title: 'Your phones',
       description: 'A random key for each phone, to keep you signed in and deliver notifications.',
     },
-    retention: 'We keep all this until you delete your account, which takes effect at once.',
+    retention:
+      'We keep this until you delete your account. After that, only scores and levels remain, without your name.',
   },
   deletion: {
     action: 'Delete my account',

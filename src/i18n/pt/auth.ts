@@ -34,7 +34,7 @@ export const auth: typeof en.auth = {
     resendIn: 'Enviar novo código em %{seconds} s',
     resent: 'Novo código enviado. O anterior não vale mais.',
     submit: 'Alterar senha',
-    done: 'Senha alterada. Entre com a nova senha.',
+    done: 'Senha alterada. Entre com ela.',
   },
 };
 

@@ -22,19 +22,19 @@ export const settings: typeof en.settings = {
     hint: 'O que você desligar continua listado no sino, sem gerar alertas.',
     matches: {
       title: 'Partidas',
-      description: 'Resultados a confirmar, edições e contestações',
+      description: 'Resultados e contestações',
     },
     groups: {
       title: 'Grupos',
-      description: 'Pedidos de entrada e mudanças na sua função',
+      description: 'Pedidos de entrada e funções',
     },
     barrage: {
       title: 'Barragem',
-      description: 'Início e fim de temporadas, e W.O.',
+      description: 'Temporadas e W.O.',
     },
     reservations: {
       title: 'Reservas',
-      description: 'Reservas que incluem você e cancelamentos',
+      description: 'Inclusões e cancelamentos',
     },
   },
   account: 'Conta',
@@ -52,7 +52,7 @@ export const settings: typeof en.settings = {
     title: 'Seus dados',
     subtitle: 'O que guardamos e por quê',
     heading: 'Só para o app funcionar',
-    message: 'Sem anúncios e sem rastreamento. Seus dados nunca são vendidos.',
+    message: 'Não há anúncios nem rastreamento, e seus dados não têm nenhum outro uso.',
     account: {
       title: 'E-mail e senha',
       description:
@@ -78,7 +78,8 @@ export const settings: typeof en.settings = {
       description:
         'Uma chave aleatória por celular, para manter sua sessão e entregar notificações.',
     },
-    retention: 'Guardamos tudo isso até você excluir sua conta, o que acontece na hora.',
+    retention:
+      'Guardamos isso até você excluir sua conta. Depois, ficam só placares e níveis, sem o seu nome.',
   },
   deletion: {
     action: 'Excluir minha conta',
