@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {createTransport} from 'nodemailer';
 import type {Mailer} from './mailer';
 
@@ -14,6 +15,8 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async sendMail(mail) {
+      // nodemailer starts with synchronous work, which would delay the caller's response.
+      await setImmediate();
       await transport.sendMail({...mail, from});
     },
   };

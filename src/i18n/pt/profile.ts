@@ -21,7 +21,7 @@ export const profile: typeof en.profile = {
       'Você pode liberar a câmera e as fotos nos ajustes do celular, ou pular por enquanto.',
     openSettings: 'Abrir ajustes',
     skip: 'Pular',
-    uploadFailed: 'Seu perfil foi salvo, mas a foto não foi enviada.',
+    uploadFailed: 'Perfil salvo, mas sem a foto.',
   },
   name: 'Nome',
   nameInvalid: 'Digite um nome de 2 a 40 caracteres.',

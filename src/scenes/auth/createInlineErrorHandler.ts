@@ -11,7 +11,12 @@ export function createInlineErrorHandler<Values extends FieldValues>(
   return error => {
     const field = fieldsByErrorCode[error.code];
     if (field) {
-      setError(field, {type: SERVER_ERROR_TYPE, message: translateError(error)});
+      // The focus scrolls the field and its error into view.
+      setError(
+        field,
+        {type: SERVER_ERROR_TYPE, message: translateError(error)},
+        {shouldFocus: true},
+      );
     }
     return field !== undefined;
   };
