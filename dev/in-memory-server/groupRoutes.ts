@@ -1,6 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {createGroupSchema} from '@tramline/domain';
+import {
+  computeRanking,
+  computeSetDifference,
+  createGroupSchema,
+  findProfileSide,
+  getMatchResult,
+  type RankingTotals,
+} from '@tramline/domain';
 import {createNotFoundError, HttpError} from '../../backend/src/http/errors';
+import {getPlayer} from './buildStoredMatch';
 import type {Routes, ServerState, StoredGroup} from './types';
 
 export function isActiveMember(group: StoredGroup, profileId: string): boolean {
@@ -21,7 +29,23 @@ export function assertAllowed(isAllowed: boolean, requiredRole: string): void {
   }
 }
 
-/** Only the calls that set up a group for the main calls. */
+function computeTotals(state: ServerState, groupId: string, profileId: string): RankingTotals {
+  const matches = [...state.matches.values()].filter(
+    match =>
+      match.groupId === groupId &&
+      match.status === 'confirmed' &&
+      match.players.every(player => player.profileId) &&
+      findProfileSide(match, profileId),
+  );
+  const wins = matches.filter(match => getMatchResult(match, profileId) === 'win').length;
+  const setDifference = matches.reduce(
+    (sum, match) => sum + computeSetDifference(match, findProfileSide(match, profileId)!),
+    0,
+  );
+  return {player: getPlayer(state, profileId), wins, losses: matches.length - wins, setDifference};
+}
+
+/** The ranking, and the calls that set up a group for the main calls. */
 export function createGroupRoutes(state: ServerState): Routes {
   return {
     'POST /groups': ({profileId, body}) => {
@@ -44,6 +68,15 @@ export function createGroupRoutes(state: ServerState): Routes {
       assertAllowed(group.adminId === profileId, 'an admin');
       group.statusByProfileId.set(applicantId, 'active');
       return {status: 204};
+    },
+
+    'GET /groups/:id/ranking': ({profileId, ids: [groupId]}) => {
+      const group = requireGroup(state, groupId);
+      assertAllowed(isActiveMember(group, profileId), 'an active member');
+      const memberTotals = [...group.statusByProfileId.keys()]
+        .filter(memberId => isActiveMember(group, memberId))
+        .map(memberId => computeTotals(state, groupId, memberId));
+      return {status: 200, body: {items: computeRanking(memberTotals)}};
     },
   };
 }

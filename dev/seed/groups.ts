@@ -15,10 +15,11 @@ export async function seedGroup(
   context: Context,
   name: string,
   members: SeedPlayer[],
+  city = 'Curitiba',
 ): Promise<SeedGroup> {
   const admin = members[0]!;
   const {timeZone} = Intl.DateTimeFormat().resolvedOptions();
-  const {id: groupId} = await createGroup(context, admin.id, {name, city: 'Curitiba', timeZone});
+  const {id: groupId} = await createGroup(context, admin.id, {name, city, timeZone});
   for (const member of members.slice(1)) {
     await requestMembership(context, {groupId, profileId: member.id});
     await approveRequest(context, {groupId, profileId: admin.id}, member.id);

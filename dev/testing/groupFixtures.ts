@@ -1,5 +1,6 @@
+import type {MemberPatch} from '@tramline/domain';
 import {requireSuccess} from './apiClient';
-import type {TestUser} from './testUser';
+import {createTestUser, type TestUser} from './testUser';
 
 export async function joinTestGroup(groupId: string, admin: TestUser, member: TestUser) {
   await requireSuccess(member.post(`/groups/${groupId}/requests`));
@@ -13,4 +14,44 @@ export async function createTestGroup(admin: TestUser, members: TestUser[] = [],
     await joinTestGroup(group.id, admin, member);
   }
   return group;
+}
+
+export function grantTestAccess(
+  groupId: string,
+  admin: TestUser,
+  member: TestUser,
+  access: MemberPatch,
+) {
+  return requireSuccess(admin.patch(`/groups/${groupId}/members/${member.id}`, access));
+}
+
+/** Ana Ribeiro is the admin of a new group, and Tom Berg is its member. */
+export async function createGroupWithMember(
+  server = {createUser: createTestUser},
+  settings: GroupPatch = {},
+) {
+  const [admin, member] = await Promise.all([
+    server.createUser(),
+    server.createUser({displayName: 'Tom Berg'}),
+  ]);
+  const {id} = await createTestGroup(admin, [member]);
+  const path = `/groups/${id}`;
+  const group = await requireSuccess(admin.patch(path, settings));
+  return {admin, member, group, path};
+}
+
+export async function createApplicant(
+  groupId: string,
+  displayName = 'Rui Matos',
+  server = {createUser: createTestUser},
+) {
+  const applicant = await server.createUser({displayName});
+  await requireSuccess(applicant.post(`/groups/${groupId}/requests`));
+  return applicant;
+}
+
+/** Returns the user's entry in `GET /groups`, or undefined. */
+export async function findOwnGroup(user: TestUser, groupId: string) {
+  const {items} = await requireSuccess(user.get('/groups'));
+  return items.find(group => group.id === groupId);
 }

@@ -1,4 +1,4 @@
-import {createTestGroup} from '../../../dev/testing/groupFixtures';
+import {createGroupWithMember, createTestGroup} from '../../../dev/testing/groupFixtures';
 import {setUpTestServer} from '../../../dev/testing/testServer';
 
 const server = setUpTestServer();
@@ -30,3 +30,65 @@ it('lists members by name, ignoring accents', async () => {
 
   expect(body.items.map(member => member.displayName)).toEqual(['Érica', 'Zoe']);
 });
+
+describe('PATCH /groups/:id', () => {
+  let admin;
+  let path;
+
+  beforeAll(async () => {
+    ({admin, path} = await createGroupWithMember(server));
+  });
+
+  it.each([
+    {name: 'Hill Park'},
+    {city: 'Recife'},
+    {timeZone: 'Europe/Lisbon'},
+    {visibility: 'private'},
+    {requireConfirmation: false},
+    {maxBookingMinutes: 120},
+    {maxActiveBookings: 5},
+    {cancelCutoffHours: 0},
+    {maxAdvanceDays: 14},
+  ])('changes only %j', async patch => {
+    const {body: previousGroup} = await admin.get(path);
+
+    const {body} = await admin.patch(path, patch);
+
+    expect(body).toEqual({...previousGroup, ...patch});
+  });
+
+  it('turns the booking window off with null', async () => {
+    await admin.patch(path, {maxAdvanceDays: 7});
+
+    expect((await admin.patch(path, {maxAdvanceDays: null})).body.maxAdvanceDays).toBeNull();
+  });
+
+  it('accepts the name and city that normalization expands most', async () => {
+    const text = '\uFDFA'.repeat(60);
+
+    expect((await admin.patch(path, {name: text, city: text})).status).toBe(200);
+  });
+
+  it.each([
+    {name: 'A'},
+    {name: null},
+    {city: 'Rio\u0000'},
+    {timeZone: 'Mars/Olympus'},
+    {visibility: 'secret'},
+    {maxBookingMinutes: 0},
+    {maxActiveBookings: 1e308},
+    {cancelCutoffHours: 1.5},
+    {maxAdvanceDays: '7'},
+  ])('returns 422 for %j', async patch => {
+    expect((await admin.patch(path, patch)).status).toBe(422);
+  });
+});
+
+it.each(['nonsense', crypto.randomUUID()])(
+  'returns 404 for an unknown group id (%#)',
+  async groupId => {
+    const user = await server.createUser();
+
+    expect((await user.get(`/groups/${groupId}`)).status).toBe(404);
+  },
+);

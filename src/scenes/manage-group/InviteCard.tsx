@@ -8,7 +8,7 @@ import {Icon} from '@/components/Icon/Icon';
 import {Column, Row} from '@/components/Layout/Layout';
 import {RetryCard} from '@/components/RetryCard/RetryCard';
 import {ConfirmSheet} from '@/components/Sheet/ConfirmSheet';
-import {Skeleton} from '@/components/Skeleton/Skeleton';
+import {Skeleton, SkeletonGroup} from '@/components/Skeleton/Skeleton';
 import {Text} from '@/components/Text/Text';
 import {Touchable} from '@/components/Touchable/Touchable';
 import {useIsOnline} from '@/data/hooks';
@@ -23,7 +23,9 @@ export function InviteCard({group}: {group: Group}): ReactNode {
     return invite.error ? (
       <RetryCard error={invite.error} onRetry={invite.refresh} />
     ) : (
-      <Skeleton height={106} />
+      <SkeletonGroup>
+        <Skeleton height={106} />
+      </SkeletonGroup>
     );
   }
   const {code} = invite.data;
