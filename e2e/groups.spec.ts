@@ -55,6 +55,18 @@ test('a typed invite code sends a request to a private group', async ({page}) =>
   await expect(getButton(page, /^Lakeside Tennis/)).toContainText('Pending');
 });
 
+test('correcting an unknown invite code clears its error', async ({page}) => {
+  const {admin, path} = await createGroupWithMember();
+  await openGroups(page, await createTestUser());
+  await tapButton(page, 'Use an invite code');
+  await getField(page, 'Invite code').fill('00000000');
+  await expect(page.getByRole('alert')).toContainText('No group has this code');
+
+  await getField(page, 'Invite code').fill((await admin.get(`${path}/invite`)).body.code);
+
+  await expect(getText(page, 'An admin approves your request before you join.')).toBeVisible();
+});
+
 test('an applicant withdraws their request', async ({page}) => {
   const {group} = await createGroupWithMember();
   await openGroups(page, await createApplicant(group.id));

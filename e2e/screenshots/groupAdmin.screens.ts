@@ -45,7 +45,7 @@ test('manage members', async ({page}) => {
 });
 
 test('many entry requests', async ({page}) => {
-  const {admin, group} = await createGroupWithMember(undefined, {visibility: 'private'});
+  const {admin, group} = await createGroupWithMember(undefined, {name: 'Zona Sul'});
   const names = [
     'Maximiliano de Albuquerque Vasconcellos',
     'Rui Matos',
@@ -56,7 +56,7 @@ test('many entry requests', async ({page}) => {
   for (const name of names) {
     await createApplicant(group.id, name);
   }
-  await openManageGroup(page, admin);
+  await openManageGroup(page, admin, 'Zona Sul');
   await captureScreen(page, 'manage-group-many-requests');
   await tapButton(page, translate('groupAdmin.requests.approveAll'));
   await captureScreen(page, 'manage-group-approve-all');

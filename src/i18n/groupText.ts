@@ -2,9 +2,12 @@ import type {GroupSummary, RegisteredPlayer} from '@tramline/domain';
 import {translate} from '.';
 import {formatLevel} from './numbers';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** `Curitiba · 48 members` */
 export function formatGroupCaption({city, memberCount}: GroupSummary): string {
-  return `${city} · ${translate('groups.memberCount', {count: memberCount})}`;
+  const members = translate('groups.memberCount', {count: memberCount});
+  return `${city} · ${members.replace(' ', NO_BREAK_SPACE)}`;
 }
 
 /** `Level 3.82`. Members and applicants always have a level. */

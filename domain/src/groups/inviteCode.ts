@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
-/** Without 0, O, 1, I and L, which are misread for each other. */
-export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+/** Without 0, 1 and L, which are easily misread, and without vowels, which could spell a word. */
+export const INVITE_CODE_ALPHABET = '23456789BCDFGHJKMNPQRSTVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
 const INVITE_LINK_PREFIX = 'tramline://invite/';
 

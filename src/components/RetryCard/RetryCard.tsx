@@ -8,13 +8,24 @@ import {Icon} from '../Icon/Icon';
 import {Column, Row} from '../Layout/Layout';
 import {Text} from '../Text/Text';
 
+interface RetryCardProps {
+  title?: string;
+  error: RequestError;
+  onRetry: () => void;
+}
+
 /** A failed read of one section, on a screen whose other sections are usable. */
-export function RetryCard({error, onRetry}: {error: RequestError; onRetry: () => void}): ReactNode {
+export function RetryCard({
+  title = translate('common.loadFailed'),
+  error,
+  onRetry,
+}: RetryCardProps): ReactNode {
   return (
     <Card>
       <Row gap="md">
         <Icon icon={CloudOff} color="textMuted" />
         <Column isFlexible>
+          <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="textMuted">
             {translateError(error)}
           </Text>

@@ -6,7 +6,7 @@ export const groups = {
   myGroups: 'My groups',
   publicGroups: 'Public groups',
   useInviteCode: 'Use an invite code',
-  offline: "You're offline. Joining a group needs a connection.",
+  offline: "You're offline. Connect to join a group.",
   memberCount: {
     one: '1 member',
     other: '%{count} members',
@@ -79,16 +79,17 @@ export const groups = {
     },
     record: '%{wins} W · %{losses} L · level %{level}',
     entryLabel: '%{name}, %{rank}, %{points}. Wins: %{wins}. Losses: %{losses}',
-    summary: 'Win %{win} · Loss %{loss}',
+    ownSummary: 'You: %{rank} · %{points}',
+    noOwnPoints: 'You have no points yet',
     rulesTitle: 'How points work',
     win: 'A win',
     loss: 'A loss',
     countedTitle: 'What counts',
     countedMessage:
       "This group's confirmed matches, singles and doubles. A match with a guest earns no points.",
-    tiesTitle: 'Level on points',
+    tiesTitle: 'Tied on points',
     tiesMessage:
-      'More wins come first, then the better set difference. Players who are still level share a rank.',
+      'More wins come first, then the better set difference. Players who are still tied share a rank.',
     emptyTitle: 'First place is open',
     emptyMessage: 'The ranking starts with the first confirmed match between members.',
     inviteTitle: 'Bring your players in',
@@ -112,7 +113,6 @@ export const groups = {
   },
   about: {
     title: 'About this group',
-    admins: 'Admins',
   },
   visibility: {
     public: {

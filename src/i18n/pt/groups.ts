@@ -8,7 +8,7 @@ export const groups: typeof en.groups = {
   myGroups: 'Meus grupos',
   publicGroups: 'Grupos públicos',
   useInviteCode: 'Usar um código',
-  offline: 'Você está offline. Entrar em um grupo exige conexão.',
+  offline: 'Você está offline. Conecte-se para entrar em um grupo.',
   memberCount: {
     one: '1 membro',
     other: '%{count} membros',
@@ -17,7 +17,7 @@ export const groups: typeof en.groups = {
     member: 'Membro',
     admin: 'Admin',
   },
-  organiser: 'Organiza',
+  organiser: 'Gestão',
   division: 'Divisão',
   points: 'Pontos',
   requestCount: {
@@ -81,7 +81,8 @@ export const groups: typeof en.groups = {
     },
     record: '%{wins} V · %{losses} D · nível %{level}',
     entryLabel: '%{name}, %{rank}, %{points}. Vitórias: %{wins}. Derrotas: %{losses}',
-    summary: 'Vitória %{win} · Derrota %{loss}',
+    ownSummary: 'Você: %{rank} · %{points}',
+    noOwnPoints: 'Você ainda não pontuou',
     rulesTitle: 'Como pontuar',
     win: 'Uma vitória',
     loss: 'Uma derrota',
@@ -114,7 +115,6 @@ export const groups: typeof en.groups = {
   },
   about: {
     title: 'Sobre o grupo',
-    admins: 'Admins',
   },
   visibility: {
     public: {
@@ -128,7 +128,7 @@ export const groups: typeof en.groups = {
   },
   confirmation: {
     required: {
-      label: 'Resultados com confirmação',
+      label: 'Exige confirmação',
       description: 'O resultado vale quando um adversário confirma, ou após 7 dias.',
     },
     optional: {

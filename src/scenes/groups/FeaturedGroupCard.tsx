@@ -52,7 +52,7 @@ export function FeaturedGroupCard({
   return (
     <Touchable onPress={onPress}>
       <GroupCard group={group} badge={<AccessBadge access={group} />}>
-        <Row style={styles.figures}>
+        <Row gap="xl" style={styles.figures}>
           <Figure
             label={translate('groups.tabs.ranking')}
             value={ownEntry?.points ? formatOrdinal(ownEntry.rank) : undefined}

@@ -1,5 +1,7 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import type {GroupSummary} from '@tramline/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {Button} from '@/components/Button/Button';
 import {TabHeader} from '@/components/Header/Header';
 import {Column} from '@/components/Layout/Layout';
@@ -23,6 +25,12 @@ export function GroupsScene(): ReactNode {
   const viewModel = useGroupsViewModel();
   const {publicGroups} = viewModel;
   const publicItems = publicGroups.data ?? [];
+  const listRef = useRef<FlashListRef<GroupSummary>>(null);
+
+  function handleSearchChange(text: string): void {
+    viewModel.setSearchText(text);
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }
 
   return (
     <Screen>
@@ -39,7 +47,7 @@ export function GroupsScene(): ReactNode {
         <SearchField
           label={translate('groups.searchLabel')}
           value={viewModel.searchText}
-          onChangeText={viewModel.setSearchText}
+          onChangeText={handleSearchChange}
         />
       </ScreenToolbar>
       <OfflineBanner message={translate('groups.offline')} />
@@ -53,6 +61,7 @@ export function GroupsScene(): ReactNode {
         }>
         {ownGroups => (
           <ListContent
+            ref={listRef}
             data={publicItems}
             keyExtractor={group => group.id}
             renderItem={({item, index}) => (

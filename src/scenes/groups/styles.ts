@@ -3,5 +3,5 @@ import {SPACING} from '@/theme';
 
 export const styles = StyleSheet.create({
   listHeader: {paddingBottom: SPACING.md},
-  figures: {flexWrap: 'wrap', columnGap: 28, marginTop: SPACING.md},
+  figures: {flexWrap: 'wrap', marginTop: SPACING.md},
 });

@@ -28,7 +28,7 @@ interface JoinGroupViewModel extends Submission {
   exit: FormExit;
 }
 
-function getStatus(ownGroup?: Group): JoinGroupViewModel['status'] {
+function getJoinStatus(ownGroup?: Group): JoinGroupViewModel['status'] {
   if (!ownGroup) {
     return 'none';
   }
@@ -38,7 +38,7 @@ function getStatus(ownGroup?: Group): JoinGroupViewModel['status'] {
 export function useJoinGroupViewModel(): JoinGroupViewModel {
   const {code = ''} = useRouteParams<'JoinGroup'>();
   const [acceptInvite] = useAcceptInviteMutation();
-  const {control, handleSubmit, formState, setError} = useForm<Invite>({
+  const {control, handleSubmit, formState, setError, clearErrors} = useForm<Invite>({
     resolver: zodResolver(inviteSchema),
     values: {code},
   });
@@ -62,8 +62,10 @@ export function useJoinGroupViewModel(): JoinGroupViewModel {
   useEffect(() => {
     if (groupQuery.error) {
       showCodeError(convertToRequestError(groupQuery.error));
+    } else {
+      clearErrors('code');
     }
-  }, [groupQuery.error, showCodeError]);
+  }, [groupQuery.error, showCodeError, clearErrors]);
 
   async function joinGroup(input: Invite): Promise<void> {
     const {id, name, membershipStatus} = await acceptInvite(input).unwrap();
@@ -79,7 +81,7 @@ export function useJoinGroupViewModel(): JoinGroupViewModel {
     ...useSubmit(handleSubmit(joinGroup), showCodeError),
     control,
     group,
-    status: getStatus(ownGroup),
+    status: getJoinStatus(ownGroup),
     isOnline: useIsOnline(),
     exit,
   };

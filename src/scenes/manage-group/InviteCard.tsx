@@ -13,15 +13,21 @@ import {Text} from '@/components/Text/Text';
 import {Touchable} from '@/components/Touchable/Touchable';
 import {useIsOnline} from '@/data/hooks';
 import {translate} from '@/i18n';
+import {useIsCompactWidth} from '../shared/useIsCompactWidth';
 import {styles} from './styles';
 import {useInviteViewModel} from './useInviteViewModel';
 
 export function InviteCard({group}: {group: Group}): ReactNode {
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactWidth();
   const {invite, replaceSheet, replacement, shareInvite} = useInviteViewModel(group);
   if (!invite.data) {
     return invite.error ? (
-      <RetryCard error={invite.error} onRetry={invite.refresh} />
+      <RetryCard
+        title={translate('groups.join.code')}
+        error={invite.error}
+        onRetry={invite.refresh}
+      />
     ) : (
       <SkeletonGroup>
         <Skeleton height={106} />
@@ -43,7 +49,7 @@ export function InviteCard({group}: {group: Group}): ReactNode {
         </Column>
         <Button
           size="small"
-          icon={Share}
+          icon={isCompact ? undefined : Share}
           label={translate('groupAdmin.invite.share')}
           accessibilityLabel={translate('groupAdmin.invite.shareLabel')}
           onPress={() => shareInvite(code)}

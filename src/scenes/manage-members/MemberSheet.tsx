@@ -8,7 +8,7 @@ import {ListGroup} from '@/components/ListGroup/ListGroup';
 import {Sheet} from '@/components/Sheet/Sheet';
 import {useIsOnline, useProfile} from '@/data/hooks';
 import {translate} from '@/i18n';
-import {MemberRow} from '../group-home/MemberList';
+import {MemberRow} from '../group-home/MemberRow';
 import {AccessFields} from './AccessFields';
 import type {ManageMembersViewModel} from './useManageMembersViewModel';
 

@@ -1,4 +1,4 @@
-import {MATCH_RESULTS, RANKING_POINTS} from '@tramline/domain';
+import {MATCH_RESULTS, RANKING_POINTS, type RankingEntry} from '@tramline/domain';
 import type {ReactNode} from 'react';
 import {Button} from '@/components/Button/Button';
 import {Column, Row} from '@/components/Layout/Layout';
@@ -9,19 +9,27 @@ import {Sheet} from '@/components/Sheet/Sheet';
 import {useSheet} from '@/components/Sheet/useSheet';
 import {Text} from '@/components/Text/Text';
 import {translate} from '@/i18n';
+import {formatOrdinal} from '@/i18n/numbers';
 import {formatPointCount} from './rankingText';
 import {useStyles} from './styles';
 
-export function PointsLegend(): ReactNode {
+export function PointsLegend({ownEntry}: {ownEntry?: RankingEntry}): ReactNode {
   const styles = useStyles();
   const sheet = useSheet();
   const title = translate('groups.ranking.rulesTitle');
+  // In a large group, the user's own row can be several screens down.
+  const summary = ownEntry?.points
+    ? translate('groups.ranking.ownSummary', {
+        rank: formatOrdinal(ownEntry.rank),
+        points: formatPointCount(ownEntry.points),
+      })
+    : translate('groups.ranking.noOwnPoints');
 
   return (
     <Row style={styles.legend}>
       <Column isFlexible>
-        <Text variant="overline" color="textMuted">
-          {translate('groups.ranking.summary', RANKING_POINTS)}
+        <Text variant="label" color="textMuted">
+          {summary}
         </Text>
       </Column>
       <Button variant="link" size="small" label={title} onPress={sheet.open} />

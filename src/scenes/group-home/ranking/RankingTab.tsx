@@ -36,6 +36,7 @@ export function RankingTab({group}: {group: Group}): ReactNode {
       }>
       {({items}) => {
         const isPodiumShown = hasPodium(items);
+        const ownEntry = items.find(entry => entry.player.profileId === profileId);
         const rows = isPodiumShown ? items.slice(PODIUM_SIZE) : items;
         return (
           <ListContent
@@ -45,7 +46,7 @@ export function RankingTab({group}: {group: Group}): ReactNode {
               <ListGroupItem index={index} itemCount={rows.length}>
                 <RankingRow
                   entry={item}
-                  isOwnRow={item.player.profileId === profileId}
+                  isOwnRow={item === ownEntry}
                   onPress={() => openPlayer(item.player)}
                 />
               </ListGroupItem>
@@ -57,7 +58,7 @@ export function RankingTab({group}: {group: Group}): ReactNode {
                   <Podium entries={items} ownProfileId={profileId} onPressPlayer={openPlayer} />
                 )}
                 {items.every(entry => entry.points === 0) && <EmptyRanking group={group} />}
-                <PointsLegend />
+                <PointsLegend ownEntry={ownEntry} />
               </Column>
             }
             onRefresh={refresh}

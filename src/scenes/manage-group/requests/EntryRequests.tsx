@@ -25,7 +25,11 @@ export function EntryRequests({group}: {group: Group}): ReactNode {
     useEntryRequestsViewModel(group.id);
   if (!requests.data) {
     return requests.error ? (
-      <RetryCard error={requests.error} onRetry={requests.refresh} />
+      <RetryCard
+        title={translate('groupAdmin.requests.title')}
+        error={requests.error}
+        onRetry={requests.refresh}
+      />
     ) : (
       <ListSkeleton rowCount={2} />
     );
