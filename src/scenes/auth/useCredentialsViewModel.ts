@@ -4,8 +4,8 @@ import {useForm, type Control} from 'react-hook-form';
 import {useAppDispatch} from '@/data/hooks';
 import {authenticateUser} from '@/data/session/sessionThunks';
 import {useAppNavigation, useRouteParams} from '../routes';
+import {createInlineErrorHandler} from '../shared/createInlineErrorHandler';
 import {useSubmit, type Submission} from '../shared/useSubmit';
-import {createInlineErrorHandler} from './createInlineErrorHandler';
 
 export interface CredentialsViewModel extends Submission {
   control: Control<Credentials>;

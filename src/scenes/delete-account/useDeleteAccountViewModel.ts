@@ -6,8 +6,8 @@ import {showSuccessToast} from '@/components/Toast/Toast';
 import {useAppDispatch, useIsOnline, useProfile} from '@/data/hooks';
 import {deleteAccount} from '@/data/session/sessionThunks';
 import {translate} from '@/i18n';
-import {createInlineErrorHandler} from '../auth/createInlineErrorHandler';
 import {useAppNavigation} from '../routes';
+import {createInlineErrorHandler} from '../shared/createInlineErrorHandler';
 import {useSubmit, type Submission} from '../shared/useSubmit';
 
 interface DeleteAccountViewModel extends Submission {

@@ -2,8 +2,8 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {resetCodeRequestSchema, type ResetCodeRequest} from '@tramline/domain';
 import {useForm, type Control} from 'react-hook-form';
 import {useRequestResetCodeMutation} from '@/data/endpoints/passwordReset';
-import {createInlineErrorHandler} from '../auth/createInlineErrorHandler';
 import {useAppNavigation, useRouteParams} from '../routes';
+import {createInlineErrorHandler} from '../shared/createInlineErrorHandler';
 import {useSubmit, type Submission} from '../shared/useSubmit';
 
 interface ForgotPasswordViewModel {

@@ -8,8 +8,8 @@ import {
 } from '@/data/endpoints/passwordReset';
 import {useIsOnline} from '@/data/hooks';
 import {translate} from '@/i18n';
-import {createInlineErrorHandler} from '../auth/createInlineErrorHandler';
 import {useAppNavigation, useRouteParams} from '../routes';
+import {createInlineErrorHandler} from '../shared/createInlineErrorHandler';
 import {useSubmit, type Submission} from '../shared/useSubmit';
 import {useCountdown} from './useCountdown';
 
