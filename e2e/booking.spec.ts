@@ -3,9 +3,12 @@ import moment from 'moment';
 import {
   createGroupWithCourt,
   createMiddayGroup,
+  createTestCourt,
   createTestReservation,
+  getMiddayTimeZone,
   postBlock,
 } from '../dev/testing/courtFixtures';
+import {createActiveSeason} from '../dev/testing/seasonFixtures';
 import {getButton, getText, setOnline, signIn, tapButton, tapTab} from './support/app';
 import {getDayCell, getFreeSlot, openAgenda} from './support/courts';
 
@@ -71,6 +74,23 @@ test('offline, the booking button is disabled and says why', async ({page}) => {
   await expect(page.getByRole('dialog')).toContainText('Booking needs a connection.');
 });
 
+test('Book on a fixture links the fixture and its opponent', async ({page}) => {
+  const {ana, tom, marta, group, findFixtureId} = await createActiveSeason();
+  await ana.patch(`/groups/${group.id}`, {timeZone: getMiddayTimeZone()});
+  await createTestCourt(ana, group);
+  await signIn(page, tom);
+  await tapButton(page, /^My division/);
+
+  await tapButton(page, 'Book a court with Marta Silva');
+  await getFreeSlot(page, '18:00').click();
+  await tapButton(page, 'Book court');
+
+  await expect(getButton(page, /^Your booking 18:00–19:00 · with Marta/)).toBeVisible();
+  expect((await marta.get('/me/reservations')).body.items).toMatchObject([
+    {fixtureId: findFixtureId(tom, marta)},
+  ]);
+});
+
 test('the booker cancels from Home', async ({page}) => {
   const {member, court, today} = await createMiddayGroup();
   await createTestReservation(member, court, `${today} 18:00-19:00`);
@@ -112,6 +132,13 @@ test.describe('a phone in Tokyo, for a New York court that opens at 08:00', () =
   test("opens on the group's date, and says that the times are the group's", async ({page}) => {
     await expect(getDayCell(page, '2026-10-30')).toHaveAttribute('aria-selected', 'true');
     await expect(getText(page, "Times are the group's (UTC−04:00)")).toBeVisible();
+  });
+
+  test('opens the date that is chosen in the calendar', async ({page}) => {
+    await tapButton(page, /^Pick a date/);
+    await page.getByRole('dialog').getByText('31', {exact: true}).click();
+
+    await expect(getDayCell(page, '2026-10-31')).toHaveAttribute('aria-selected', 'true');
   });
 
   test('reads 08:00 in the first slot on each day around the clock change', async ({page}) => {

@@ -10,6 +10,19 @@ import {createTestUser} from '../dev/testing/testUser';
 import {getButton, getField, getText, tapButton, tapOption} from './support/app';
 import {getFreeSlot, openAgenda} from './support/courts';
 
+/** Ends on the sheet that asks the admin to cancel the member's booking. */
+async function submitBlockOverBooking(page) {
+  const {admin, member, court, today} = await createMiddayGroup();
+  await createTestReservation(member, court, `${today} 20:00-21:00`);
+  await openAgenda(page, admin);
+  await getFreeSlot(page, '19:00').click();
+  await tapButton(page, 'Block the court instead');
+  await tapButton(page, 'Rain');
+  await tapButton(page, 'Block court');
+  await expect(getText(page, 'Cancel 1 booking?')).toBeVisible();
+  return {member, court, today};
+}
+
 test('an admin adds the first court, which closes at 24:00', async ({page}) => {
   const admin = await createTestUser();
   await createTestGroup(admin, [], {timeZone: getMiddayTimeZone()});
@@ -25,18 +38,21 @@ test('an admin adds the first court, which closes at 24:00', async ({page}) => {
 });
 
 test('a block shows the booking under it before cancelling it', async ({page}) => {
-  const {admin, member, court, today} = await createMiddayGroup();
-  await createTestReservation(member, court, `${today} 20:00-21:00`);
-  await openAgenda(page, admin);
-  await getFreeSlot(page, '19:00').click();
-  await tapButton(page, 'Block the court instead');
-  await tapButton(page, 'Rain');
+  await submitBlockOverBooking(page);
 
-  await tapButton(page, 'Block court');
   await expect(page.getByRole('dialog')).toContainText('Tom Berg');
   await tapButton(page, 'Cancel and block');
 
   await expect(getButton(page, 'Blocked · Rain 19:00–22:00')).toBeVisible();
+});
+
+test('a block asks again when a booking arrives during its confirmation', async ({page}) => {
+  const {member, court, today} = await submitBlockOverBooking(page);
+  await createTestReservation(member, court, `${today} 21:00-22:00`);
+
+  await tapButton(page, 'Cancel and block');
+
+  await expect(getText(page, 'Cancel 2 bookings?')).toBeVisible();
 });
 
 test('deactivation shows the future bookings before cancelling them', async ({page}) => {

@@ -39,6 +39,15 @@ test('agenda and slot sheet', async ({page}) => {
   await captureScreen(page, 'booking-sheet-linked');
 });
 
+test('booking for a fixture', async ({page}) => {
+  await signIn(page, TEST_LOGIN);
+  await tapButton(page, matchPrefix(translate('barrage.myDivision')));
+  await getButton(page, matchPrefix(translate('barrage.fixtures.bookWith', {name: ''})))
+    .first()
+    .click();
+  await captureScreen(page, 'agenda-for-fixture');
+});
+
 test('my bookings', async ({page}) => {
   await openAgenda(page, TEST_LOGIN);
   await tapButton(page, translate('agenda.myBookings'));

@@ -20,6 +20,7 @@ test('courts', async ({page}) => {
   await tapButton(page, /^Court 1/);
   await captureScreen(page, 'court-detail');
   await tapButton(page, translate('courts.deactivateCourt'));
+  await getButton(page, translate('courts.deactivate')).waitFor();
   await captureScreen(page, 'court-deactivate');
   await tapButton(page, translate('courts.keepActive'));
   await waitForSheetToClose(page);
@@ -67,6 +68,7 @@ test('a block', async ({page}) => {
   await tapButton(page, translate('courts.reasons.rain'));
   await captureScreen(page, 'block-form');
   await tapButton(page, translate('courts.blockCourt'));
+  await getButton(page, translate('courts.cancelAndBlock')).waitFor();
   await captureScreen(page, 'block-conflicts');
 });
 

@@ -1,7 +1,7 @@
 import type {Group, OpenFixture, RequestError, Slot} from '@tramline/domain';
 import {useState} from 'react';
 import {useSheet, type SheetHandle} from '@/components/Sheet/useSheet';
-import {showErrorToast, showSuccessToast} from '@/components/Toast/Toast';
+import {hideToast, showErrorToast, showSuccessToast} from '@/components/Toast/Toast';
 import {
   useCreateReservationMutation,
   useGetOwnReservationsQuery,
@@ -112,6 +112,7 @@ export function useBookingViewModel(
     startBooking(slots) {
       // An admin may have cancelled a booking that still counts towards the cached quota.
       refetchOwnReservations();
+      hideToast();
       startDraft(selectedCourt, slots, requestedFixture);
       sheet.open();
     },

@@ -70,14 +70,16 @@ export function Timeline({slots, agenda, onBook}: TimelineProps): ReactNode {
         </View>
       ))}
       {agenda.date === today && slots.every(hasStarted) && (
-        <ListGroup style={styles.dayEnd}>
-          <ListRow
-            leading={<IconTile icon={Moon} />}
-            title={translate('agenda.noSlotsLeft')}
-            subtitle={translate('agenda.seeTomorrow')}
-            onPress={agenda.selectNextMorning}
-          />
-        </ListGroup>
+        <View style={styles.dayEnd}>
+          <ListGroup>
+            <ListRow
+              leading={<IconTile icon={Moon} />}
+              title={translate('agenda.noSlotsLeft')}
+              subtitle={translate('agenda.seeTomorrow')}
+              onPress={agenda.selectNextMorning}
+            />
+          </ListGroup>
+        </View>
       )}
     </ScrollView>
   );
