@@ -31,8 +31,8 @@ export const settings = {
       description: 'Seasons and walkovers',
     },
     reservations: {
-      title: 'Reservations',
-      description: 'Bookings and cancellations',
+      title: 'Bookings',
+      description: 'New and cancelled bookings',
     },
   },
   account: 'Account',
@@ -67,7 +67,7 @@ export const settings = {
         'For your history, statistics and level. A match is seen by its players and its group.',
     },
     groups: {
-      title: 'Groups and reservations',
+      title: 'Groups and bookings',
       description:
         "For rankings, the barrage and the court agenda, which that group's members see.",
     },
@@ -88,7 +88,7 @@ export const settings = {
     groups: {
       title: 'You leave every group',
       description:
-        "Your future reservations are cancelled. If you're the only admin, the longest-standing member takes over.",
+        "Your future bookings are cancelled. If you're the only admin, the longest-standing member takes over.",
     },
     scores: {
       title: 'Opponents keep their scores',

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {TextField} from '@/components/TextField/TextField';
 import {translate} from '@/i18n';
-import {EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS} from './inputProps';
+import {getEmailFieldProps, PASSWORD_INPUT_PROPS} from './inputProps';
 import type {CredentialsViewModel} from './useCredentialsViewModel';
 
 export function CredentialFields({viewModel}: {viewModel: CredentialsViewModel}): ReactNode {
@@ -11,9 +11,7 @@ export function CredentialFields({viewModel}: {viewModel: CredentialsViewModel})
       <TextField
         control={control}
         name="email"
-        label={translate('auth.email')}
-        invalidMessage={translate('auth.emailInvalid')}
-        {...EMAIL_INPUT_PROPS}
+        {...getEmailFieldProps()}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={focusPassword}

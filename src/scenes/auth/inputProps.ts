@@ -1,15 +1,20 @@
-import type {TextInputProps} from 'react-native';
+import type {InputBoxProps} from '@/components/TextField/InputBox';
+import {translate} from '@/i18n';
 
-export const EMAIL_INPUT_PROPS = {
-  autoCapitalize: 'none',
-  autoComplete: 'email',
-  autoCorrect: false,
-  inputMode: 'email',
-} satisfies TextInputProps;
+export function getEmailFieldProps(): InputBoxProps & {invalidMessage: string} {
+  return {
+    label: translate('auth.email'),
+    invalidMessage: translate('auth.emailInvalid'),
+    autoCapitalize: 'none',
+    autoComplete: 'email',
+    autoCorrect: false,
+    inputMode: 'email',
+  };
+}
 
 export const PASSWORD_INPUT_PROPS = {
   secureTextEntry: true,
   autoCapitalize: 'none',
   autoCorrect: false,
   returnKeyType: 'go',
-} satisfies TextInputProps;
+} satisfies Partial<InputBoxProps>;

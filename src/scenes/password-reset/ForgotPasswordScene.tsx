@@ -4,7 +4,7 @@ import {Button} from '@/components/Button/Button';
 import {IntroCard} from '@/components/IntroCard/IntroCard';
 import {TextField} from '@/components/TextField/TextField';
 import {translate} from '@/i18n';
-import {EMAIL_INPUT_PROPS} from '../auth/inputProps';
+import {getEmailFieldProps} from '../auth/inputProps';
 import {ResetLayout} from './ResetLayout';
 import {useForgotPasswordViewModel} from './useForgotPasswordViewModel';
 
@@ -20,9 +20,7 @@ export function ForgotPasswordScene(): ReactNode {
       <TextField
         control={control}
         name="email"
-        label={translate('auth.email')}
-        invalidMessage={translate('auth.emailInvalid')}
-        {...EMAIL_INPUT_PROPS}
+        {...getEmailFieldProps()}
         autoFocus
         returnKeyType="send"
         onSubmitEditing={() => submission.submit()}
