@@ -8,7 +8,7 @@ export const CHART_HEIGHT = 150;
 export const PLOT = {left: 34, top: 10, bottom: CHART_HEIGHT - 26};
 // Leaves room for the marker on the last point.
 const RIGHT_MARGIN = 8;
-const LEVEL_TICK_COUNT = 3;
+const LEVEL_TICK_COUNT = 4;
 // Keeps a change of 0.01 from filling the whole height.
 const MIN_LEVEL_SPAN = 0.1;
 const MAX_DAYS_WITH_DAY_LABELS = 180;

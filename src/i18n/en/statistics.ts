@@ -1,7 +1,7 @@
 export const statistics = {
   title: 'Statistics',
   emptyTitle: 'No statistics yet',
-  emptyMessage: 'Confirmed matches show here what you do well and what to practise.',
+  emptyMessage: 'Once a match is confirmed, see what you do well and what to practise.',
   logMatch: 'Log a match',
   winRate: 'Win rate',
   wins: 'Wins',
@@ -36,7 +36,7 @@ export const statistics = {
     },
     evidence: 'You won %{wins} of %{resultCount}, against %{overallRate} overall.',
     moreNeeded: 'More matches needed',
-    moreNeededHint: 'Your weakest area shows once one has %{resultCount} results.',
+    moreNeededHint: 'An area counts from %{resultCount} results.',
   },
   headToHead: {
     title: 'Head-to-head',

@@ -38,7 +38,7 @@ export const statistics: typeof en.statistics = {
     },
     evidence: 'Você venceu %{wins} de %{resultCount}, contra %{overallRate} no geral.',
     moreNeeded: 'Faltam partidas',
-    moreNeededHint: 'Seu ponto mais fraco aparece quando algum tiver %{resultCount} resultados.',
+    moreNeededHint: 'Cada ponto conta a partir de %{resultCount} resultados.',
   },
   headToHead: {
     title: 'Confronto direto',

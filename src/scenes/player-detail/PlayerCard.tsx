@@ -17,7 +17,7 @@ export function PlayerCard({player}: {player: PlayerDetail}): ReactNode {
       <Row gap="md">
         <Avatar player={player} size={60} />
         <Column isFlexible>
-          <Text role="heading" variant="heading" numberOfLines={3}>
+          <Text role="heading" variant="heading" color="onCourt" numberOfLines={3}>
             {displayName}
           </Text>
           <Text variant="caption" color="onCourtMuted">

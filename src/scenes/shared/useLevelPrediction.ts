@@ -25,5 +25,6 @@ export function useLevelPrediction(match: MatchToSave): LevelPrediction | null {
   const isDateChanged = storedMatch !== undefined && storedMatch.playedOn !== match.playedOn;
   const lacksPastLevels =
     match.playedOn < getToday() && players.some(player => !player.levelBefore);
-  return changes && {changes, isEstimate: isDateChanged || lacksPastLevels};
+  const isFromServer = match.players.every(player => player.levelBefore);
+  return changes && {changes, isEstimate: !isFromServer && (isDateChanged || lacksPastLevels)};
 }
