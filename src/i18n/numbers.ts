@@ -41,6 +41,11 @@ export function formatWinChance(levelGap: number): string {
   return translate('statistics.levels.winChance', {percent});
 }
 
+/** `3.82 to 3.77 · 53% chance to win` */
+export function describeLevelChange(change: LevelChange): string {
+  return `${formatLevelTransition(change)} · ${formatWinChance(change.levelGap)}`;
+}
+
 export function formatRate(winRate: number | null): string {
   return winRate === null ? NO_VALUE : `${winRate}%`;
 }

@@ -10,7 +10,8 @@ export const PLOT = {left: 34, top: 10, bottom: CHART_HEIGHT - 26};
 const RIGHT_MARGIN = 8;
 const LEVEL_TICK_COUNT = 4;
 // Keeps a change of 0.01 from filling the whole height.
-const MIN_LEVEL_SPAN = 0.1;
+const MIN_LEVEL_SPAN = 0.15;
+const LEVEL_PADDING_SHARE = 0.15;
 const MAX_DAYS_WITH_DAY_LABELS = 180;
 const BUCKET_WIDTH = 5;
 
@@ -37,11 +38,12 @@ export interface ChartLayout {
 function createLevelScale(points: LevelPoint[]): ScaleLinear<number, number> {
   const levels = points.map(point => point.level);
   const [lowestLevel, highestLevel] = [Math.min(...levels), Math.max(...levels)];
-  const padding = Math.max(0, MIN_LEVEL_SPAN - (highestLevel - lowestLevel)) / 2;
+  const span = highestLevel - lowestLevel;
+  const padding = Math.max(span * LEVEL_PADDING_SHARE, (MIN_LEVEL_SPAN - span) / 2);
   return scaleLinear(
     [Math.max(MIN_LEVEL, lowestLevel - padding), Math.min(MAX_LEVEL, highestLevel + padding)],
     [PLOT.bottom, PLOT.top],
-  ).nice(LEVEL_TICK_COUNT);
+  );
 }
 
 /** Evenly spaced dates that include both ends. d3's calendar ticks can overlap at a month's end. */

@@ -45,7 +45,7 @@ export function HomeScene(): ReactNode {
       <HeaderBar>
         <Avatar player={player} size={40} />
         <Column isFlexible>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
             {formatLongDay(getToday())}
           </Text>
           <Text role="heading" variant="heading" numberOfLines={1}>

@@ -23,7 +23,7 @@ export function LevelCard({summary, onPress}: LevelCardProps): ReactNode {
         <Text variant="overline" color="onCourtMuted">
           {translate('home.yourLevel')}
         </Text>
-        <Row style={styles.level}>
+        <Row gap="md" style={styles.level}>
           <Text variant="display" color="onCourt">
             {formatLevel(level)}
           </Text>

@@ -14,7 +14,7 @@ import {SectionHeader} from '@/components/SectionHeader/SectionHeader';
 import {Text} from '@/components/Text/Text';
 import {translate} from '@/i18n';
 import {describePlayer} from '@/i18n/matchText';
-import {formatLevelTransition, formatWinChance} from '@/i18n/numbers';
+import {describeLevelChange} from '@/i18n/numbers';
 import {usePlayerLink} from '../player-detail/usePlayerLink';
 import {useLevelPrediction, type LevelPrediction} from '../shared/useLevelPrediction';
 
@@ -42,10 +42,6 @@ function buildLevelSection(match: Match, prediction: LevelPrediction | null): Le
   return {title: translate('match.players'), changes: [], note};
 }
 
-function describeChange(change: LevelChange): string {
-  return `${formatLevelTransition(change)} · ${formatWinChance(change.levelGap)}`;
-}
-
 export function MatchPlayers({match}: {match: Match}): ReactNode {
   const getPlayerLink = usePlayerLink(match.groupId);
   const {title, changes, note} = buildLevelSection(match, useLevelPrediction(match));
@@ -61,7 +57,7 @@ export function MatchPlayers({match}: {match: Match}): ReactNode {
               key={getPlayerKey(player)}
               leading={<Avatar player={player} />}
               title={player.displayName}
-              subtitle={change ? describeChange(change) : describePlayer(player)}
+              subtitle={change ? describeLevelChange(change) : describePlayer(player)}
               trailing={change && <LevelChangeBadge {...change} />}
               onPress={getPlayerLink(player)}
             />

@@ -18,7 +18,7 @@ import {Text} from '@/components/Text/Text';
 import type {MatchToSave} from '@/data/match-queue/enqueue';
 import {translate} from '@/i18n';
 import {formatFirstNames} from '@/i18n/matchText';
-import {formatLevelTransition, formatWinChance} from '@/i18n/numbers';
+import {describeLevelChange, formatLevelTransition} from '@/i18n/numbers';
 import {useLevelPrediction, type LevelPrediction} from '../shared/useLevelPrediction';
 
 function describeResult(match: MatchToSave): string {
@@ -49,15 +49,15 @@ function describeOwnLevel(match: MatchToSave, prediction: LevelPrediction | null
 function PlayerChange({player, change}: {player: Player; change: LevelChange}): ReactNode {
   return (
     <Row>
-      <Row isFlexible>
-        <Avatar player={player} size={24} />
+      <Avatar player={player} size={32} />
+      <Column isFlexible>
         <Text variant="label" color="onCourt" numberOfLines={1}>
-          {getFirstName(player.displayName)}
+          {player.displayName}
         </Text>
-      </Row>
-      <Text variant="caption" color="onCourtMuted">
-        {formatWinChance(change.levelGap)}
-      </Text>
+        <Text variant="caption" color="onCourtMuted">
+          {describeLevelChange(change)}
+        </Text>
+      </Column>
       <LevelChangeBadge {...change} />
     </Row>
   );
@@ -69,7 +69,7 @@ export function ResultCard({match}: {match: MatchToSave}): ReactNode {
   const ownLevelText = describeOwnLevel(match, prediction);
   return (
     <CourtCard accessible aria-live="polite">
-      <Column gap="sm">
+      <Column gap="md">
         <Row gap="md">
           <IconTile icon={Trophy} tone="primary" />
           <Column isFlexible>
