@@ -13,10 +13,27 @@ function computeDailyLayout(levels: number[]) {
 }
 
 it.each([
-  [3.5, 'M34,67L334,67'],
-  [7, 'M34,10L334,10'],
+  [3.5, 'M34.0,67.0L334.0,67.0'],
+  [7, 'M34.0,10.0L334.0,10.0'],
 ])('draws a constant level of %d across the plot', (level, expectedPath) => {
   expect(computeDailyLayout([level, level]).linePath).toBe(expectedPath);
+});
+
+it.each([
+  [
+    [3.5, 3.5],
+    ['3.45', '3.50', '3.55'],
+  ],
+  [
+    [3.45, 4.1],
+    ['3.40', '3.60', '3.80', '4.00'],
+  ],
+  [
+    [1, 7],
+    ['2.00', '4.00', '6.00'],
+  ],
+])('labels levels %j with round values', (levels, expectedLabels) => {
+  expect(computeDailyLayout(levels).levelTicks.map(tick => tick.label)).toEqual(expectedLabels);
 });
 
 it.each([
@@ -40,7 +57,7 @@ describe('with 5,000 points', () => {
   });
 
   it('keeps a peak of one day', () => {
-    expect(layout.linePath).toContain(',10L');
+    expect(layout.linePath).toContain('L108.1,23.2L');
   });
 
   it('selects from all points, drawn or not', () => {

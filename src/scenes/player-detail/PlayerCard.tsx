@@ -8,6 +8,7 @@ import {Column, Row} from '@/components/Layout/Layout';
 import {Text} from '@/components/Text/Text';
 import {translate} from '@/i18n';
 import {formatLevel} from '@/i18n/numbers';
+import {formatDivision} from '@/i18n/seasonText';
 import {styles} from './styles';
 
 export function PlayerCard({player}: {player: PlayerDetail}): ReactNode {
@@ -25,7 +26,7 @@ export function PlayerCard({player}: {player: PlayerDetail}): ReactNode {
           </Text>
           <Row style={styles.division}>
             {currentDivision ? (
-              <Badge tone="primary" icon={Trophy} label={currentDivision.name} />
+              <Badge tone="primary" icon={Trophy} label={formatDivision(currentDivision.rank)} />
             ) : (
               <Badge label={translate('statistics.player.noDivision')} />
             )}
