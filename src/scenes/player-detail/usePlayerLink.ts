@@ -5,20 +5,21 @@ import {useAppNavigation} from '../routes';
 /** Returns the press handler that opens Player detail, or undefined if the user cannot open it. */
 type PlayerLinkGetter = (player: Player) => (() => void) | undefined;
 
-/** Player detail needs a group that both players are in: `preferredGroupId`, or else any. */
+/** Player detail needs a group that both players are in: `preferredGroupId`, or else the largest. */
 export function usePlayerLink(preferredGroupId: string | null = null): PlayerLinkGetter {
   const navigation = useAppNavigation();
   const ownProfileId = useProfile().id;
-  const ownGroupIds = useActiveGroups().map(group => group.id);
+  const ownGroups = useActiveGroups();
   const selectablePlayers = useOfflineData('getSelectablePlayers');
 
   function findSharedGroupId(profileId: string): string | undefined {
-    if (preferredGroupId && ownGroupIds.includes(preferredGroupId)) {
-      return preferredGroupId;
-    }
-    return profileId === ownProfileId
-      ? ownGroupIds[0]
-      : selectablePlayers?.items.find(player => player.profileId === profileId)?.groupIds[0];
+    const playerGroupIds = selectablePlayers?.items.find(
+      player => player.profileId === profileId,
+    )?.groupIds;
+    const [largestSharedGroup] = ownGroups
+      .filter(({id}) => profileId === ownProfileId || playerGroupIds?.includes(id))
+      .sort((first, second) => second.memberCount - first.memberCount);
+    return (ownGroups.find(({id}) => id === preferredGroupId) ?? largestSharedGroup)?.id;
   }
 
   return ({profileId, level}) => {
