@@ -94,6 +94,29 @@ test('"Approve all" skips a withdrawn request and one that the admin has not see
   await expect(getButton(page, /^Members/)).toContainText('3 members');
 });
 
+test('an admin renames the group', async ({page}) => {
+  await openManageGroup(page, (await createGroupWithMember()).admin);
+  await tapButton(page, /^Group settings/);
+
+  await getField(page, 'Group name').fill('Night Owls');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Back');
+
+  await expect(page.getByRole('heading', {name: 'Night Owls'})).toBeVisible();
+});
+
+test('an admin replaces the invite code', async ({page}) => {
+  const {admin, path} = await createGroupWithMember();
+  await openManageGroup(page, admin);
+
+  await tapButton(page, 'Replace invite code');
+  await tapButton(page, 'Replace code');
+
+  await getText(page, 'The new code is ready to share').waitFor();
+  const {code} = (await admin.get(`${path}/invite`)).body;
+  await expect(getText(page, `${code.slice(0, 4)} ${code.slice(4)}`)).toBeVisible();
+});
+
 test('an admin grants a permission', async ({page}) => {
   const {admin, member, group} = await createGroupWithMember();
   await openManageGroup(page, admin);

@@ -1,7 +1,6 @@
-import type {FlashListRef} from '@shopify/flash-list';
 import {includesName, type List, type Member} from '@tramline/domain';
 import Search from 'lucide-react-native/icons/search';
-import {useRef, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {EmptyState} from '@/components/EmptyState/EmptyState';
 import {ListGroupItem} from '@/components/ListGroup/ListGroupItem';
 import {ListContent} from '@/components/Screen/ListContent';
@@ -20,12 +19,6 @@ interface MemberListProps {
 
 export function MemberList({members, onPressMember}: MemberListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const listRef = useRef<FlashListRef<Member>>(null);
-
-  function handleSearchChange(text: string): void {
-    setSearchText(text);
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }
 
   return (
     <QueryContent state={members} skeleton={<ListSkeleton rowCount={8} />}>
@@ -37,11 +30,11 @@ export function MemberList({members, onPressMember}: MemberListProps): ReactNode
               <SearchField
                 label={translate('groups.members.search', {count: items.length})}
                 value={searchText}
-                onChangeText={handleSearchChange}
+                onChangeText={setSearchText}
               />
             </ScreenToolbar>
             <ListContent
-              ref={listRef}
+              scrollResetKey={searchText}
               data={results}
               keyExtractor={member => member.profileId}
               renderItem={({item, index}) => (

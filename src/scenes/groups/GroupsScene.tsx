@@ -1,7 +1,5 @@
-import type {FlashListRef} from '@shopify/flash-list';
-import type {GroupSummary} from '@tramline/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import {useRef, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {Button} from '@/components/Button/Button';
 import {TabHeader} from '@/components/Header/Header';
 import {Column} from '@/components/Layout/Layout';
@@ -25,12 +23,6 @@ export function GroupsScene(): ReactNode {
   const viewModel = useGroupsViewModel();
   const {publicGroups} = viewModel;
   const publicItems = publicGroups.data ?? [];
-  const listRef = useRef<FlashListRef<GroupSummary>>(null);
-
-  function handleSearchChange(text: string): void {
-    viewModel.setSearchText(text);
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }
 
   return (
     <Screen>
@@ -47,7 +39,7 @@ export function GroupsScene(): ReactNode {
         <SearchField
           label={translate('groups.searchLabel')}
           value={viewModel.searchText}
-          onChangeText={handleSearchChange}
+          onChangeText={viewModel.setSearchText}
         />
       </ScreenToolbar>
       <OfflineBanner message={translate('groups.offline')} />
@@ -61,7 +53,7 @@ export function GroupsScene(): ReactNode {
         }>
         {ownGroups => (
           <ListContent
-            ref={listRef}
+            scrollResetKey={viewModel.searchText}
             data={publicItems}
             keyExtractor={group => group.id}
             renderItem={({item, index}) => (

@@ -3,8 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import type {ReactNode} from 'react';
-import {AccessBadge} from '@/components/AccessBadge/AccessBadge';
-import {GroupCard} from '@/components/GroupCard/GroupCard';
 import {IconTile} from '@/components/IconTile/IconTile';
 import {ListGroup} from '@/components/ListGroup/ListGroup';
 import {ListRow} from '@/components/ListRow/ListRow';
@@ -16,21 +14,18 @@ import {TimeZoneRow} from '../group-form/TimeZoneRow';
 export function GroupDetails({group}: {group: Group}): ReactNode {
   const confirmationRule = describeConfirmationRule(group.requireConfirmation);
   return (
-    <>
-      <GroupCard group={group} badge={<AccessBadge access={group} />} />
-      <ListGroup>
-        <ListRow
-          leading={<IconTile icon={group.visibility === 'public' ? Globe : Lock} />}
-          title={translate(`groups.visibility.${group.visibility}.label`)}
-          subtitle={translate(`groups.visibility.${group.visibility}.description`)}
-        />
-        <ListRow
-          leading={<IconTile icon={CircleCheck} />}
-          title={confirmationRule.label}
-          subtitle={confirmationRule.description}
-        />
-        <TimeZoneRow timeZone={group.timeZone} />
-      </ListGroup>
-    </>
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon={group.visibility === 'public' ? Globe : Lock} />}
+        title={translate(`groups.visibility.${group.visibility}.label`)}
+        subtitle={translate(`groups.visibility.${group.visibility}.description`)}
+      />
+      <ListRow
+        leading={<IconTile icon={CircleCheck} />}
+        title={confirmationRule.label}
+        subtitle={confirmationRule.description}
+      />
+      <TimeZoneRow timeZone={group.timeZone} />
+    </ListGroup>
   );
 }

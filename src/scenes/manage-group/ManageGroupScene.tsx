@@ -1,5 +1,7 @@
 import {hasPermission} from '@tramline/domain';
 import type {ReactNode} from 'react';
+import {AccessBadge} from '@/components/AccessBadge/AccessBadge';
+import {GroupCard} from '@/components/GroupCard/GroupCard';
 import {Header} from '@/components/Header/Header';
 import {Screen} from '@/components/Screen/Screen';
 import {ScrollContent} from '@/components/Screen/ScrollContent';
@@ -25,6 +27,9 @@ export function ManageGroupScene(): ReactNode {
       <QueryContent state={groupState} skeleton={<ListSkeleton />}>
         {group => (
           <ScrollContent onRefresh={refresh}>
+            {group.role !== 'admin' && (
+              <GroupCard group={group} badge={<AccessBadge access={group} />} />
+            )}
             {hasPermission(group, 'manage_members') && <EntryRequests group={group} />}
             {group.role === 'admin' && <InviteCard group={group} />}
             <ManagementLinks group={group} />
