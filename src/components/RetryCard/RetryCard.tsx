@@ -1,12 +1,12 @@
 import type {RequestError} from '@tramline/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactNode} from 'react';
 import {translate, translateError} from '@/i18n';
-import {Button} from '../Button/Button';
-import {Card} from '../Card/Card';
-import {Icon} from '../Icon/Icon';
-import {Column, Row} from '../Layout/Layout';
-import {Text} from '../Text/Text';
+import {IconButton} from '../IconButton/IconButton';
+import {IconTile} from '../IconTile/IconTile';
+import {ListGroup} from '../ListGroup/ListGroup';
+import {ListRow} from '../ListRow/ListRow';
 
 interface RetryCardProps {
   title?: string;
@@ -21,17 +21,15 @@ export function RetryCard({
   onRetry,
 }: RetryCardProps): ReactNode {
   return (
-    <Card>
-      <Row gap="md">
-        <Icon icon={CloudOff} color="textMuted" />
-        <Column isFlexible>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" color="textMuted">
-            {translateError(error)}
-          </Text>
-        </Column>
-        <Button variant="link" size="small" label={translate('common.retry')} onPress={onRetry} />
-      </Row>
-    </Card>
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon={CloudOff} />}
+        title={title}
+        subtitle={translateError(error)}
+        trailing={
+          <IconButton icon={RefreshCw} label={translate('common.retry')} onPress={onRetry} />
+        }
+      />
+    </ListGroup>
   );
 }
