@@ -1,5 +1,6 @@
+import {createGroupWithMember} from '@dev/testing/groupFixtures';
 import {createTestMatch} from '@dev/testing/matchFixtures';
-import {pressControl, renderSignedInApp} from '@dev/testing/renderApp';
+import {pressControl, renderApp, renderSignedInApp, submitSignIn} from '@dev/testing/renderApp';
 import {createTestUser} from '@dev/testing/testUser';
 import {act, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
@@ -7,6 +8,10 @@ import {Linking} from 'react-native';
 function openLink(url) {
   act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({url})));
 }
+
+afterEach(() => {
+  Linking.getInitialURL.mockResolvedValue(null);
+});
 
 it('opens the match of a link that launched the app, after sign-in', async () => {
   const user = await createTestUser();
@@ -26,4 +31,15 @@ it("leads back to the history from a link to someone else's match", async () => 
   await pressControl('Go back');
 
   expect(await screen.findByRole('button', {name: 'Filter matches'})).toBeOnTheScreen();
+});
+
+it('shows the group of an invite link that launched the app, after sign-in', async () => {
+  const {admin, path} = await createGroupWithMember(undefined, {visibility: 'private'});
+  const {code} = (await admin.get(`${path}/invite`)).body;
+  Linking.getInitialURL.mockResolvedValue(`tramline://invite/${code}`);
+  renderApp();
+
+  await submitSignIn(await createTestUser());
+
+  expect(await screen.findByText('Lakeside Tennis')).toBeOnTheScreen();
 });

@@ -33,7 +33,8 @@ function IntroCard(): ReactNode {
 }
 
 export function JoinGroupScene(): ReactNode {
-  const {control, group, status, isOnline, exit, submit, isSubmitting} = useJoinGroupViewModel();
+  const {control, group, status, isCodePrefilled, isOnline, exit, submit, isSubmitting} =
+    useJoinGroupViewModel();
 
   return (
     <FormScreen
@@ -54,7 +55,7 @@ export function JoinGroupScene(): ReactNode {
       <Column gap="lg">
         {group ? <GroupCard group={group} /> : <IntroCard />}
         <TextField
-          autoFocus
+          autoFocus={!isCodePrefilled}
           control={control}
           name="code"
           label={translate('groups.join.code')}

@@ -24,6 +24,7 @@ interface JoinGroupViewModel extends Submission {
   /** The group that the typed code belongs to. */
   group: GroupSummary | undefined;
   status: 'none' | 'pending' | 'active';
+  isCodePrefilled: boolean;
   isOnline: boolean;
   exit: FormExit;
 }
@@ -82,6 +83,7 @@ export function useJoinGroupViewModel(): JoinGroupViewModel {
     control,
     group,
     status: getJoinStatus(ownGroup),
+    isCodePrefilled: code !== '',
     isOnline: useIsOnline(),
     exit,
   };
