@@ -19,6 +19,11 @@ export async function startServer(context: Context, config: HttpConfig): Promise
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
+      // close() ends only idle connections, and a proxy would go on using the others.
+      server.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
+      server.keepAliveTimeout = 1;
       await Promise.all([once(server.close(), 'close'), stopJobs()]);
       await context.database.close();
     },

@@ -55,6 +55,15 @@ it('leaves the name, e-mail, photo and device token in no table', async () => {
   expect(await findTablesContaining(personalData)).toEqual([]);
 });
 
+it('clears a dispute reason that could name the player', async () => {
+  const {author, opponent, path} = await createPendingMatch(server);
+  await opponent.post(`${path}/dispute`, {version: 1, reason: 'Ana lost set 2'});
+
+  await deleteAccount(author);
+
+  expect((await opponent.get(path)).body.disputeReason).toBeNull();
+});
+
 it.each(['sessions', 'notifications'])("erases the account's %s", async tableName => {
   const {opponent} = await createPendingMatch(server);
 

@@ -19,3 +19,16 @@ export async function anonymizeProfile(
 export async function deleteAccount(transaction: Queryable, profileId: string): Promise<void> {
   await transaction.query('DELETE FROM accounts WHERE profile_id = $1', [profileId]);
 }
+
+/** A reason is free text, which can name the player. */
+export async function clearDisputeReasons(
+  transaction: Queryable,
+  profileId: string,
+): Promise<void> {
+  await transaction.query(
+    `UPDATE matches SET dispute_reason = NULL
+     WHERE dispute_reason IS NOT NULL
+       AND id IN (SELECT match_id FROM match_players WHERE profile_id = $1 AND NOT is_confirmed)`,
+    [profileId],
+  );
+}

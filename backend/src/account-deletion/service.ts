@@ -4,7 +4,7 @@ import {endAllMemberships} from '../groups/leavingService';
 import {createViolationError} from '../http/errors';
 import {deletePhoto} from '../photos/queries';
 import {getProfile} from '../profiles/service';
-import {anonymizeProfile, deleteAccount} from './queries';
+import {anonymizeProfile, clearDisputeReasons, deleteAccount} from './queries';
 
 export async function eraseAccount(
   context: Context,
@@ -19,8 +19,9 @@ export async function eraseAccount(
 
   const now = context.clock.getNow();
   await context.database.runTransaction(async transaction => {
-    // Other writers lock in the same order: groups and seasons, then profiles, then accounts.
+    // Other writers lock in the same order: groups and seasons, then matches, profiles, then accounts.
     await endAllMemberships(transaction, profileId, now);
+    await clearDisputeReasons(transaction, profileId);
     await anonymizeProfile(transaction, profileId, now);
     await deletePhoto(transaction, profileId);
     await deleteAccount(transaction, profileId);
