@@ -1,17 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {
   accountDeletionSchema,
+  computeResetCodeExpiry,
   DEFAULT_LEVEL,
   DELETED_PLAYER_NAME,
   EXPIRED_CODE_VIOLATION,
   passwordResetSchema,
   profilePatchSchema,
   refreshTokenSchema,
-  computeResetCodeExpiry,
   resetCodeRequestSchema,
   signInSchema,
   signUpSchema,
   validateResetAttempt,
+  type RegisteredPlayer,
   type Session,
 } from '@tramline/domain';
 import {generateResetCode} from '../../backend/src/auth/generateResetCode';
@@ -56,6 +57,11 @@ function eraseAccount({accounts, groups, matches}: ServerState, profileId: strin
       Object.assign(player, {displayName: DELETED_PLAYER_NAME, level: null});
     }
   }
+}
+
+export function getPlayer({accounts}: ServerState, profileId: string): RegisteredPlayer {
+  const {displayName, photoKey, level} = accounts.get(profileId)!.profile;
+  return {profileId, displayName: displayName ?? '', photoKey, level};
 }
 
 export function createAccountRoutes(state: ServerState): Routes {

@@ -6,18 +6,13 @@ import {
   validateMatchInput,
   type Match,
   type MatchInput,
-  type RegisteredPlayer,
 } from '@tramline/domain';
 import {assertNoViolations, createViolationError, HttpError} from '../../backend/src/http/errors';
+import {getPlayer} from './accountRoutes';
 import {isActiveMember, requireGroup} from './groupRoutes';
 import type {ServerState} from './types';
 
 type MatchIdentity = Pick<Match, 'id' | 'version' | 'createdBy'>;
-
-export function getPlayer({accounts}: ServerState, profileId: string): RegisteredPlayer {
-  const {displayName, photoKey, level} = accounts.get(profileId)!.profile;
-  return {profileId, displayName: displayName ?? '', photoKey, level};
-}
 
 function assertEligiblePlayers(
   state: ServerState,

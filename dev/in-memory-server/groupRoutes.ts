@@ -8,7 +8,7 @@ import {
   type RankingTotals,
 } from '@tramline/domain';
 import {createNotFoundError, HttpError} from '../../backend/src/http/errors';
-import {getPlayer} from './buildStoredMatch';
+import {getPlayer} from './accountRoutes';
 import type {Routes, ServerState, StoredGroup} from './types';
 
 export function isActiveMember(group: StoredGroup, profileId: string): boolean {

@@ -15,7 +15,7 @@ import {
 } from '@tramline/domain';
 import {assertNoViolations, createNotFoundError} from '../../backend/src/http/errors';
 import {assertCanClose, assertCanStart} from '../../backend/src/seasons/service';
-import {getPlayer} from './buildStoredMatch';
+import {getPlayer} from './accountRoutes';
 import {assertAllowed, isActiveMember, requireGroup} from './groupRoutes';
 import type {Routes, ServerState} from './types';
 

@@ -16,6 +16,7 @@ import {translate} from '../support/translate';
 async function pickMember(page, slotLabel, firstName) {
   await tapButton(page, slotLabel);
   await page.getByRole('dialog').getByRole('button', {name: firstName}).click();
+  await page.getByRole('dialog').waitFor({state: 'detached'});
 }
 
 test.beforeEach(async ({page}) => {

@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 import {translate} from '@/i18n';
 import type {ButtonAction} from '../Button/Button';
@@ -7,6 +7,9 @@ import {SectionHeader} from '../SectionHeader/SectionHeader';
 import {ToastHost} from '../Toast/Toast';
 import {useStyles} from './styles';
 import type {SheetHandle} from './useSheet';
+
+/** Leaves some of the backdrop to tap. */
+const MAX_HEIGHT_FRACTION = 0.85;
 
 interface SheetProps extends PropsWithChildren {
   controller: SheetHandle;
@@ -31,6 +34,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
+  const {height} = useWindowDimensions();
   return (
     <ActionSheet
       ref={controller.sheetRef}
@@ -43,14 +47,16 @@ export function Sheet({
       indicatorStyle={styles.indicator}
       // A sheet is a native modal, which would cover the app's own toast.
       ExtraOverlayComponent={<ToastHost />}>
-      <View style={styles.header}>
-        {!!title && <SectionHeader title={title} action={action} />}
-        {toolbar}
+      <View style={[styles.body, {maxHeight: height * MAX_HEIGHT_FRACTION}]}>
+        <View style={styles.header}>
+          {!!title && <SectionHeader title={title} action={action} />}
+          {toolbar}
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {!!footer && <View style={styles.footer}>{footer}</View>}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
     </ActionSheet>
   );
 }

@@ -2,7 +2,6 @@ import {createStylesHook, RADIUS, SPACING} from '@/theme';
 
 export const useStyles = createStylesHook(({colors}) => ({
   container: {
-    maxHeight: '90%',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     borderTopWidth: 1,
@@ -11,6 +10,7 @@ export const useStyles = createStylesHook(({colors}) => ({
   },
   tall: {height: '80%'},
   indicator: {width: 40, height: 5, marginTop: SPACING.sm, backgroundColor: colors.border},
+  body: {flexShrink: 1},
   header: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
   content: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg},
   footer: {

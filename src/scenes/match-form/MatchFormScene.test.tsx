@@ -2,6 +2,7 @@ import {createTestMatch} from '@dev/testing/matchFixtures';
 import {pressControl, renderSignedInApp} from '@dev/testing/renderApp';
 import {createTestUser} from '@dev/testing/testUser';
 import {screen} from '@testing-library/react-native';
+import {preventScoreBreaks} from '@/i18n/matchText';
 
 let phone;
 
@@ -39,7 +40,7 @@ describe('when storage rejects the write', () => {
 });
 
 it('shows the winner as soon as the score decides the match', () => {
-  expect(screen.getByText('You win 6–2, 6–1')).toBeOnTheScreen();
+  expect(screen.getByText(preventScoreBreaks('You win 6–2, 6–1'))).toBeOnTheScreen();
 });
 
 it('keeps the opponent when the format changes', async () => {

@@ -17,7 +17,7 @@ import {LevelChangeBadge} from '@/components/LevelChangeBadge/LevelChangeBadge';
 import {Text} from '@/components/Text/Text';
 import type {MatchToSave} from '@/data/match-queue/enqueue';
 import {translate} from '@/i18n';
-import {formatFirstNames} from '@/i18n/matchText';
+import {formatFirstNames, preventScoreBreaks} from '@/i18n/matchText';
 import {describeLevelChange, formatLevelTransition} from '@/i18n/numbers';
 import {useLevelPrediction, type LevelPrediction} from '../shared/useLevelPrediction';
 
@@ -74,7 +74,7 @@ export function ResultCard({match}: {match: MatchToSave}): ReactNode {
           <IconTile icon={Trophy} tone="primary" />
           <Column isFlexible>
             <Text variant="heading" color="onCourt">
-              {describeResult(match)}
+              {preventScoreBreaks(describeResult(match))}
             </Text>
             {ownLevelText !== null && (
               <Text variant="caption" color="onCourtMuted">
