@@ -1,4 +1,4 @@
-import type {FixtureSummary, Pairing} from '@tramline/domain';
+import type {FixtureMatch, FixtureRecord, FixtureSummary, Pairing} from '@tramline/domain';
 import type {Queryable} from '../database/database';
 
 export interface FixtureState extends FixtureSummary {
@@ -6,6 +6,11 @@ export interface FixtureState extends FixtureSummary {
   walkoverWinnerId: string | null;
   /** Those of `playerIds` who have not been withdrawn. */
   remainingPlayerIds: string[];
+}
+
+/** The match's columns are null when the fixture has none. */
+interface FixtureRow extends Omit<FixtureRecord, 'match'>, Omit<FixtureMatch, 'id'> {
+  matchId: string | null;
 }
 
 /** The columns of a `FixtureSummary`, for a query that joins `fixtures` and `seasons`. */
@@ -41,6 +46,39 @@ export async function findFixtureState(
     [fixtureId],
   );
   return fixture;
+}
+
+/** Returns the fixtures in their suggested order of play. */
+export async function findFixtureRecords(
+  database: Queryable,
+  seasonId: string,
+  onlyDivisionRank?: number,
+): Promise<FixtureRecord[]> {
+  const rows = await database.query<FixtureRow>(
+    `SELECT fixtures.id, division_rank AS "divisionRank", round, player1_id AS "player1Id",
+       player2_id AS "player2Id", walkover_winner_id AS "walkoverWinnerId",
+       matches.id AS "matchId", version, status, created_by AS "createdBy", scoring, sets,
+       retired_side AS "retiredSide", winner_side AS "winnerSide",
+       (SELECT CASE profile_id WHEN player1_id THEN side ELSE 3 - side END FROM match_players
+        WHERE match_id = matches.id AND player_index = 0) AS "player1Side"
+     FROM fixtures LEFT JOIN matches ON fixture_id = fixtures.id
+     WHERE season_id = $1 AND division_rank = coalesce($2, division_rank)
+     ORDER BY round, player1_id`,
+    [seasonId, onlyDivisionRank],
+  );
+  return rows.map(row => {
+    const {id, divisionRank, round, player1Id, player2Id, walkoverWinnerId, matchId, ...match} =
+      row;
+    return {
+      id,
+      divisionRank,
+      round,
+      player1Id,
+      player2Id,
+      walkoverWinnerId,
+      match: matchId ? {id: matchId, ...match} : null,
+    };
+  });
 }
 
 export async function insertFixtures(

@@ -4,6 +4,18 @@ import type {MembershipKey} from '../groups/queries';
 import {PLAYER_COLUMNS_SQL} from '../profiles/playerSql';
 import {FIXTURE_SUMMARY_COLUMNS_SQL} from './fixtureQueries';
 
+const MAX_LISTED_DIVISION_COUNT = 50;
+
+const ACTIVE_ENTRIES_SQL = `
+  SELECT season_id, division_rank FROM division_entries JOIN seasons ON seasons.id = season_id
+  WHERE profile_id = $1 AND NOT is_withdrawn AND status = 'active'
+  ORDER BY ends_on, season_id LIMIT ${MAX_LISTED_DIVISION_COUNT}`;
+
+export interface ActiveEntry {
+  seasonId: string;
+  divisionRank: number;
+}
+
 /** Returns the member's division in the active season, or else the one that the last season moved them to. */
 export async function findCurrentDivision(
   database: Queryable,
@@ -19,33 +31,26 @@ export async function findCurrentDivision(
   return entry ? {rank: entry.rank, name: getDivisionName(entry.rank)} : null;
 }
 
-/** Returns the active seasons in which the profile plays, in the order in which they end. */
-export async function findActiveSeasonIds(
-  database: Queryable,
-  profileId: string,
-): Promise<string[]> {
-  const seasons = await database.query<{id: string}>(
-    `SELECT id FROM division_entries JOIN seasons ON seasons.id = season_id
-     WHERE profile_id = $1 AND NOT is_withdrawn AND status = 'active'
-     ORDER BY ends_on, id`,
+/** Returns the profile's divisions in active seasons, in the order in which those end. */
+export function findActiveEntries(database: Queryable, profileId: string): Promise<ActiveEntry[]> {
+  return database.query<ActiveEntry>(
+    `SELECT season_id AS "seasonId", division_rank AS "divisionRank" FROM (${ACTIVE_ENTRIES_SQL}) AS entry`,
     [profileId],
   );
-  return seasons.map(season => season.id);
 }
 
 /** Returns each season's fixtures in their suggested order of play. */
 export function findOpenFixtures(database: Queryable, profileId: string): Promise<OpenFixture[]> {
   return database.query<OpenFixture>(
     `SELECT ${FIXTURE_SUMMARY_COLUMNS_SQL}, to_json(opponent) AS opponent
-     FROM division_entries
+     FROM (${ACTIVE_ENTRIES_SQL}) AS entry
      JOIN seasons ON seasons.id = season_id
      JOIN fixtures USING (season_id, division_rank)
      CROSS JOIN LATERAL (
        SELECT ${PLAYER_COLUMNS_SQL} FROM profiles
-       WHERE profiles.id = CASE profile_id WHEN player1_id THEN player2_id ELSE player1_id END
+       WHERE profiles.id = CASE $1 WHEN player1_id THEN player2_id ELSE player1_id END
      ) AS opponent
-     WHERE profile_id = $1 AND NOT is_withdrawn AND seasons.status = 'active'
-       AND profile_id IN (player1_id, player2_id) AND walkover_winner_id IS NULL
+     WHERE $1 IN (player1_id, player2_id) AND walkover_winner_id IS NULL
        AND NOT EXISTS (SELECT FROM matches WHERE fixture_id = fixtures.id)
      ORDER BY ends_on, seasons.id, round`,
     [profileId],

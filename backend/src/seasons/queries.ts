@@ -1,6 +1,7 @@
 import {buildSeason, type Season, type SeasonRecord, type SeasonSummary} from '@tramline/domain';
 import type {Queryable} from '../database/database';
 import {DISPLAY_NAME_SQL} from '../profiles/playerSql';
+import {findFixtureRecords} from './fixtureQueries';
 
 const MAX_LISTED_SEASON_COUNT = 200;
 
@@ -25,33 +26,21 @@ const ENTRIES_SQL = `
     ON memberships.group_id = seasons.group_id AND memberships.profile_id = profiles.id
   WHERE season_id = seasons.id`;
 
-const FIXTURE_MATCH_SQL = `
-  SELECT matches.id, version, matches.status, created_by AS "createdBy", scoring, sets,
-    retired_side AS "retiredSide", winner_side AS "winnerSide",
-    (SELECT side FROM match_players
-     WHERE match_id = matches.id AND player_key = player1_id::text) AS "player1Side"
-  FROM matches WHERE fixture_id = fixtures.id`;
-
-const FIXTURES_SQL = `
-  SELECT fixtures.id, division_rank AS "divisionRank", round, player1_id AS "player1Id",
-    player2_id AS "player2Id", walkover_winner_id AS "walkoverWinnerId",
-    (SELECT to_json(match) FROM (${FIXTURE_MATCH_SQL}) AS match) AS match
-  FROM fixtures WHERE season_id = seasons.id
-  ORDER BY round, player1_id`;
-
-/** One statement reads the season, its entries and its fixtures, so that they agree. */
+/** With `divisionRank`, only that division has its fixtures, and so its true standings. */
 export async function findSeasonById(
   database: Queryable,
   seasonId: string,
+  divisionRank?: number,
 ): Promise<Season | undefined> {
-  const [record] = await database.query<SeasonRecord>(
+  // The fixtures are read first: once they exist, the entries that they refer to cannot be removed.
+  const fixtures = await findFixtureRecords(database, seasonId, divisionRank);
+  const [season] = await database.query<Omit<SeasonRecord, 'fixtures'>>(
     `SELECT ${SUMMARY_COLUMNS_SQL},
-       (SELECT coalesce(json_agg(entry), '[]') FROM (${ENTRIES_SQL}) AS entry) AS entries,
-       (SELECT coalesce(json_agg(fixture), '[]') FROM (${FIXTURES_SQL}) AS fixture) AS fixtures
+       (SELECT coalesce(json_agg(entry), '[]') FROM (${ENTRIES_SQL}) AS entry) AS entries
      FROM seasons WHERE id = $1`,
     [seasonId],
   );
-  return record && buildSeason(record);
+  return season && buildSeason({...season, fixtures});
 }
 
 export async function findSeasonSummary(

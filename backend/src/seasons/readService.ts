@@ -1,6 +1,5 @@
 import {
   countDecidedFixtures,
-  findPlayerDivision,
   findStanding,
   type FixtureSummary,
   type OpenFixture,
@@ -9,6 +8,7 @@ import {
   type SeasonSummary,
 } from '@tramline/domain';
 import type {Context} from '../context';
+import type {Queryable} from '../database/database';
 import {requireMembership} from '../groups/accessService';
 import type {MembershipKey} from '../groups/queries';
 import {
@@ -17,8 +17,8 @@ import {
   type FixtureCaller,
   type SeasonCaller,
 } from './accessService';
-import {findActiveSeasonIds, findOpenFixtures} from './playerQueries';
-import {findSeasonsByGroup} from './queries';
+import {findActiveEntries, findOpenFixtures, type ActiveEntry} from './playerQueries';
+import {findSeasonById, findSeasonsByGroup} from './queries';
 
 export async function listSeasons(
   {database}: Context,
@@ -53,8 +53,13 @@ export function listOpenFixtures({database}: Context, profileId: string): Promis
   return findOpenFixtures(database, profileId);
 }
 
-function buildOwnDivision(season: Season, profileId: string): OwnDivision {
-  const division = findPlayerDivision(season, profileId)!;
+async function getOwnDivision(
+  database: Queryable,
+  profileId: string,
+  {seasonId, divisionRank}: ActiveEntry,
+): Promise<OwnDivision> {
+  const season = (await findSeasonById(database, seasonId, divisionRank))!;
+  const division = season.divisions[divisionRank - 1]!;
   const standing = findStanding(division, profileId)!;
   return {
     groupId: season.groupId,
@@ -70,7 +75,6 @@ export async function listOwnDivisions(
   {database}: Context,
   profileId: string,
 ): Promise<OwnDivision[]> {
-  const seasonIds = await findActiveSeasonIds(database, profileId);
-  const seasons = await Promise.all(seasonIds.map(seasonId => requireSeason(database, seasonId)));
-  return seasons.map(season => buildOwnDivision(season, profileId));
+  const entries = await findActiveEntries(database, profileId);
+  return Promise.all(entries.map(entry => getOwnDivision(database, profileId, entry)));
 }
