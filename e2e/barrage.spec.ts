@@ -1,6 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {createActiveSeason} from '../dev/testing/seasonFixtures';
-import {getButton, getText, setOnline, signIn, tapButton} from './support/app';
+import {getButton, getText, setOnline, signIn, tapButton, tapTab} from './support/app';
 import {pickScores} from './support/matches';
 import {expectStandings, openMyDivision} from './support/seasons';
 
@@ -67,4 +67,33 @@ test('a queued result whose fixture was taken meanwhile is saved without it', as
   await expect
     .poll(async () => (await tom.get('/matches')).body.items)
     .toMatchObject([{fixtureId: null}]);
+});
+
+test("a member's player detail shows their level, W/L, last matches and division", async ({
+  page,
+}) => {
+  const {tom, iris, leo, createConfirmedResult} = await createActiveSeason(undefined, 2);
+  await createConfirmedResult(iris, leo);
+  await signIn(page, tom);
+  await tapTab(page, 'Groups');
+  await tapButton(page, /^Lakeside Tennis/);
+  await tapTab(page, 'Members');
+
+  await tapButton(page, /^Iris Chen/);
+
+  await expect(getText(page, '3.84').first()).toBeVisible();
+  await expect(page.getByRole('group', {name: 'Wins: 1'})).toBeVisible();
+  await expect(page.getByRole('group', {name: 'Losses: 0'})).toBeVisible();
+  await expect(getButton(page, /Iris Chen beat Leo Costa 6–4, 6–3/)).toBeVisible();
+  await expect(getText(page, 'Division 2')).toBeVisible();
+});
+
+test('"Book" opens the group agenda', async ({page}) => {
+  const {tom} = await createActiveSeason();
+  await signIn(page, tom);
+  await openMyDivision(page);
+
+  await tapButton(page, 'Book a court with Marta Silva');
+
+  await expect(page.getByRole('tab', {name: 'Agenda', selected: true})).toBeVisible();
 });

@@ -49,8 +49,7 @@ test('closing a season swaps the leader of division 2 and the last of division 1
 
   await closeSeason(page);
 
-  await expect(page.getByLabel('Paulo Nunes: Down to Division 2').last()).toBeVisible();
-  await tapButton(page, 'Division 2');
+  await expect(page.getByLabel('Paulo Nunes: Down to Division 2')).toBeVisible();
   await expect(page.getByLabel('Nina Okafor: Up to Division 1')).toBeVisible();
 });
 

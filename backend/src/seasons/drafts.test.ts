@@ -61,6 +61,13 @@ describe('POST /groups/:id/seasons', () => {
     expect((await postSeason(overrides)).status).toBe(422);
   });
 
+  it('rejects the 51st draft of a group', async () => {
+    const {ana, input, seasonsPath} = await createTestClub(server);
+    await Promise.all(Array.from({length: 50}, () => ana.post(seasonsPath, input)));
+
+    expect((await ana.post(seasonsPath, input)).body.error.code).toBe('draft_limit_reached');
+  });
+
   it('rejects a player in two divisions', async () => {
     const response = await postSeason({divisions: [[club.tom.id], [club.tom.id]]});
 

@@ -107,6 +107,17 @@ describe("a fixture's match", () => {
     expect(await listEvents(ana, 'fixture_')).toMatchObject([{type: 'fixture_result_disputed'}]);
   });
 
+  it('can no longer be disputed once its season closes', async () => {
+    const {ana, tom, marta, group, path, buildResultRequest} = await createActiveSeason(server);
+    await ana.patch(`/groups/${group.id}`, {requireConfirmation: false});
+    const {body: match} = await tom.post('/matches', buildResultRequest(tom, marta));
+    await ana.post(`${path}/close`);
+
+    const response = await marta.post(`/matches/${match.id}/dispute`, {version: 1});
+
+    expect(response.body.error.code).toBe('dispute_closed');
+  });
+
   it('stays unlinked when the fixture is reopened during its confirmation', async () => {
     const {ana, tom, marta, createPendingResult} = await createActiveSeason(server);
     const before = await createPendingResult(tom, marta);

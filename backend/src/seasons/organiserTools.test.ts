@@ -1,3 +1,4 @@
+import {requireSuccess} from '../../../dev/testing/apiClient';
 import {listEvents} from '../../../dev/testing/notificationFixtures';
 import {createActiveSeason} from '../../../dev/testing/seasonFixtures';
 import {setUpTestServer} from '../../../dev/testing/testServer';
@@ -120,7 +121,7 @@ describe('withdrawing a player', () => {
 
 describe('leaving the group', () => {
   function leaveGroup(player) {
-    return player.delete(`/groups/${club.group.id}/members/${player.id}`);
+    return requireSuccess(player.delete(`/groups/${club.group.id}/members/${player.id}`));
   }
 
   it('keeps the played results', async () => {

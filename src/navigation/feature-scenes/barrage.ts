@@ -10,11 +10,11 @@ import {SeasonPlayersScene} from '@/scenes/season-players/SeasonPlayersScene';
 export const BARRAGE_BROWSE_SCENES: Record<keyof BarrageBrowseRoutes, ComponentType> = {
   Barrage: BarrageScene,
   ManageSeasons: ManageSeasonsScene,
+  CloseSeason: CloseSeasonScene,
   SeasonPlayers: SeasonPlayersScene,
   SeasonPlayer: SeasonPlayerScene,
 };
 
 export const BARRAGE_FORM_SCENES: Record<keyof BarrageFormRoutes, ComponentType> = {
   SeasonForm: SeasonFormScene,
-  CloseSeason: CloseSeasonScene,
 };

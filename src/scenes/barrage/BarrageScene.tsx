@@ -25,6 +25,7 @@ const SKELETON = (
     <Skeleton width="55%" height={44} />
     <Skeleton height={36} />
     <Skeleton height={330} />
+    <Skeleton width="40%" height={24} />
     <Skeleton height={130} />
   </SkeletonGroup>
 );

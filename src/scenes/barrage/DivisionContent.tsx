@@ -53,7 +53,11 @@ export function DivisionContent({
   );
   const filterOptions = FIXTURE_FILTERS.map(value => ({
     value,
-    label: translate(`barrage.fixtures.filter.${value}`),
+    label: translate(
+      isClosed && value === 'open'
+        ? 'barrage.fixtures.notPlayed'
+        : `barrage.fixtures.filter.${value}`,
+    ),
   }));
 
   const header = (
@@ -61,7 +65,13 @@ export function DivisionContent({
       {isClosed && <WinnerCard division={division} profileId={profileId} />}
       {children}
       <StandingsTable season={season} division={division} />
-      {isClosed && <MovementList title={translate('barrage.whoMoved')} divisions={[division]} />}
+      {isClosed && season.divisionCount > 1 && (
+        <MovementList
+          title={translate('barrage.whoMoved')}
+          season={season}
+          onlyRank={division.rank}
+        />
+      )}
       {ownFixtures.length > 0 && (
         <OwnFixtures season={season} fixtures={ownFixtures} actions={fixtureActions} />
       )}

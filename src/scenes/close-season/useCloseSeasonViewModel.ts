@@ -10,7 +10,7 @@ import {showSuccessToast} from '@/components/Toast/Toast';
 import {useCloseSeasonMutation} from '@/data/endpoints/seasons';
 import {useIsOnline} from '@/data/hooks';
 import {translate} from '@/i18n';
-import {useFormExit} from '../shared/useFormExit';
+import {useAppNavigation} from '../routes';
 import {useSubmit, type Submission} from '../shared/useSubmit';
 
 interface CloseSeasonViewModel extends Submission {
@@ -23,11 +23,10 @@ interface CloseSeasonViewModel extends Submission {
   confirmSheet: SheetController;
   setExcluding: (isExcluding: boolean) => void;
   requestConfirmation: () => void;
-  goBack: () => void;
 }
 
 export function useCloseSeasonViewModel(season: Season): CloseSeasonViewModel {
-  const exit = useFormExit(false);
+  const navigation = useAppNavigation();
   const confirmSheet = useSheet();
   const [closeSeason] = useCloseSeasonMutation();
   // The choice is kept by id, so that it does not cover a result that arrives after it.
@@ -41,7 +40,7 @@ export function useCloseSeasonViewModel(season: Season): CloseSeasonViewModel {
   async function sendClosing(): Promise<void> {
     await confirmSheet.close();
     await closeSeason({seasonId: season.id, excludeUnconfirmed: isExcluding}).unwrap();
-    exit.replaceForm('Barrage', {groupId: season.groupId, seasonId: season.id}, {pop: true});
+    navigation.popTo('Barrage', {groupId: season.groupId, seasonId: season.id});
     showSuccessToast(translate('barrage.close.done'));
   }
 
@@ -55,6 +54,5 @@ export function useCloseSeasonViewModel(season: Season): CloseSeasonViewModel {
     confirmSheet,
     setExcluding: isOn => setExcludedIds(isOn ? unconfirmedFixtures.map(({id}) => id) : []),
     requestConfirmation: () => (canClose ? confirmSheet.open() : setHasTriedToClose(true)),
-    goBack: exit.requestClose,
   };
 }

@@ -4,7 +4,7 @@ import {
   convertToMatchInput,
   type RequestError,
 } from '@tramline/domain';
-import {useRef, useState, type RefObject} from 'react';
+import {useEffect, useRef, useState, type RefObject} from 'react';
 import {Keyboard} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {useSheet, type SheetController} from '@/components/Sheet/useSheet';
@@ -50,7 +50,10 @@ export function useMatchFormViewModel(): MatchFormViewModel {
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasChanges =
-    lineupEntry.hasChanges || scoreEntry.hasChanges || playedOn !== initialValues.playedOn || fixtureLink.fixtureId !== initialValues.fixtureId;
+    lineupEntry.hasChanges ||
+    scoreEntry.hasChanges ||
+    playedOn !== initialValues.playedOn ||
+    fixtureLink.fixtureId !== initialValues.fixtureId;
   const exit = useFormExit(hasChanges);
 
   const {format, groupId, players} = lineupEntry;
@@ -94,6 +97,15 @@ export function useMatchFormViewModel(): MatchFormViewModel {
     };
   }
   const decidedMatch = buildDecidedMatch();
+
+  // On a small phone the fixture's switch is below the score picker, where it would be missed.
+  const hasFixtureChoice =
+    decidedMatch !== null && fixtureLink.offeredFixtureId !== null && !editedMatch;
+  useEffect(() => {
+    if (hasFixtureChoice && !Keyboard.isVisible()) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [hasFixtureChoice]);
 
   async function saveMatch(): Promise<void> {
     Keyboard.dismiss();

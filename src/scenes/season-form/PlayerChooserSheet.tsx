@@ -1,16 +1,12 @@
 import {includesName} from '@tramline/domain';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import {useState, type ReactNode} from 'react';
 import {Avatar} from '@/components/Avatar/Avatar';
 import {Button} from '@/components/Button/Button';
-import {Icon} from '@/components/Icon/Icon';
+import {CheckboxRow} from '@/components/CheckboxRow/CheckboxRow';
 import {ListGroup} from '@/components/ListGroup/ListGroup';
-import {ListRow} from '@/components/ListRow/ListRow';
 import {Sheet} from '@/components/Sheet/Sheet';
 import type {SheetHandle} from '@/components/Sheet/useSheet';
 import {SearchField} from '@/components/TextField/SearchField';
-import {Touchable} from '@/components/Touchable/Touchable';
 import {translate} from '@/i18n';
 import {describePlayer} from '@/i18n/matchText';
 import {NoPlayerFound} from '../season-players/NoPlayerFound';
@@ -27,6 +23,10 @@ export function PlayerChooserSheet({assignment, controller}: PlayerChooserSheetP
   const playerIds = assignment.divisions.flat();
   const members = assignment.members.filter(member => includesName(member.displayName, search));
   const playerCount = translate('barrage.playerCount', {count: playerIds.length});
+
+  function setPlaying(profileId: string, isPlaying: boolean): void {
+    setPlayerIds(isPlaying ? [...playerIds, profileId] : playerIds.filter(id => id !== profileId));
+  }
 
   return (
     <Sheet
@@ -56,31 +56,16 @@ export function PlayerChooserSheet({assignment, controller}: PlayerChooserSheetP
       }>
       {members.length === 0 && <NoPlayerFound onClear={() => setSearch('')} />}
       <ListGroup>
-        {members.map(member => {
-          const {profileId} = member;
-          const isChosen = playerIds.includes(profileId);
-          const otherIds = playerIds.filter(id => id !== profileId);
-          return (
-            <Touchable
-              key={profileId}
-              role="checkbox"
-              aria-checked={isChosen}
-              onPress={() => setPlayerIds(isChosen ? otherIds : [...otherIds, profileId])}>
-              <ListRow
-                leading={<Avatar player={member} />}
-                title={member.displayName}
-                subtitle={describePlayer(member)}
-                trailing={
-                  <Icon
-                    icon={isChosen ? SquareCheck : Square}
-                    color={isChosen ? 'primaryText' : 'textMuted'}
-                    size={22}
-                  />
-                }
-              />
-            </Touchable>
-          );
-        })}
+        {members.map(member => (
+          <CheckboxRow
+            key={member.profileId}
+            leading={<Avatar player={member} />}
+            title={member.displayName}
+            subtitle={describePlayer(member)}
+            isChecked={playerIds.includes(member.profileId)}
+            onChange={isChecked => setPlaying(member.profileId, isChecked)}
+          />
+        ))}
       </ListGroup>
     </Sheet>
   );

@@ -12,6 +12,7 @@ import {Chip} from '@/components/Chip/Chip';
 import {ChipRow} from '@/components/Chip/ChipRow';
 import {Screen, ScreenFooter, ScreenToolbar} from '@/components/Screen/Screen';
 import {useSheet} from '@/components/Sheet/useSheet';
+import {Text} from '@/components/Text/Text';
 import {translate} from '@/i18n';
 import {DivisionBoard} from './board/DivisionBoard';
 import {MovePlayerSheet} from './MovePlayerSheet';
@@ -54,6 +55,9 @@ export function PlayersStep({viewModel, header}: StepProps): ReactNode {
             onPress={() => assignment.seedPlayers('level')}
           />
         </ChipRow>
+        <Text variant="caption" color="textMuted">
+          {translate('seasonForm.dragHint')}
+        </Text>
       </ScreenToolbar>
       <DivisionBoard
         assignment={assignment}

@@ -2,12 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {Header} from '@/components/Header/Header';
 import {IconButton} from '@/components/IconButton/IconButton';
+import {Screen} from '@/components/Screen/Screen';
 import {Skeleton, SkeletonGroup} from '@/components/Skeleton/Skeleton';
 import {translate} from '@/i18n';
-import {useRouteParams} from '../routes';
+import {useAppNavigation, useRouteParams} from '../routes';
 import {DiscardSheet} from '../shared/DiscardSheet';
-import {FormLoader} from '../shared/FormLoader';
 import {OfflineBanner} from '../shared/OfflineBanner';
+import {QueryContent} from '../shared/QueryContent';
 import {PlayersStep} from './PlayersStep';
 import {ReviewStep} from './ReviewStep';
 import {SettingsStep} from './SettingsStep';
@@ -53,11 +54,22 @@ function SeasonForm({source, title}: {source: SeasonFormSource; title: string}):
 
 export function SeasonFormScene(): ReactNode {
   const {draftId} = useRouteParams<'SeasonForm'>();
+  const navigation = useAppNavigation();
   const sourceState = useSeasonFormSource();
   const title = translate(draftId ? 'seasonForm.editTitle' : 'seasonForm.newTitle');
-  return (
-    <FormLoader title={title} state={sourceState} skeleton={SKELETON}>
+  const content = (
+    <QueryContent state={sourceState} skeleton={SKELETON}>
       {source => <SeasonForm source={source} title={title} />}
-    </FormLoader>
+    </QueryContent>
+  );
+
+  // Once loaded, each step has its own screen and header.
+  return sourceState.data ? (
+    content
+  ) : (
+    <Screen>
+      <Header isForm title={title} onBack={navigation.goBack} />
+      {content}
+    </Screen>
   );
 }

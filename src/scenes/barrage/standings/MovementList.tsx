@@ -1,4 +1,4 @@
-import {getNextDivisionRank, type Division} from '@tramline/domain';
+import {getNextDivisionRank, type Division, type Season, type Standing} from '@tramline/domain';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Avatar} from '@/components/Avatar/Avatar';
@@ -13,23 +13,42 @@ import {MOVEMENT_APPEARANCES} from './movementAppearance';
 
 interface MovementListProps {
   title: string;
-  divisions: Division[];
+  season: Season;
+  /** Lists only the players who leave or enter the division of this rank. */
+  onlyRank?: number;
 }
 
-/** The players whom the standings of `divisions` move up or down. */
-export function MovementList({title, divisions}: MovementListProps): ReactNode {
-  const moves = divisions.flatMap(({rank: divisionRank, standings}) =>
-    standings.flatMap(({player, rank, movementZone: movement}) =>
-      movement === 'up' || movement === 'down' ? {player, rank, divisionRank, movement} : [],
-    ),
+interface PlayerMove extends Pick<Standing, 'player' | 'rank'> {
+  movement: 'up' | 'down';
+  divisionRank: number;
+  nextRank: number;
+}
+
+function listMoves({rank: divisionRank, standings}: Division): PlayerMove[] {
+  return standings.flatMap(({player, rank, movementZone: movement}) =>
+    movement === 'up' || movement === 'down'
+      ? {
+          player,
+          rank,
+          movement,
+          divisionRank,
+          nextRank: getNextDivisionRank(divisionRank, movement),
+        }
+      : [],
   );
+}
+
+/** The players whom the season's standings move up or down. */
+export function MovementList({title, season, onlyRank}: MovementListProps): ReactNode {
+  const moves = season.divisions
+    .flatMap(listMoves)
+    .filter(move => !onlyRank || move.divisionRank === onlyRank || move.nextRank === onlyRank);
 
   return (
     <>
       <SectionHeader title={title} />
       <ListGroup>
-        {moves.map(({player, rank, divisionRank, movement}) => {
-          const nextRank = getNextDivisionRank(divisionRank, movement);
+        {moves.map(({player, rank, movement, divisionRank, nextRank}) => {
           const destination = translate(`barrage.movement.to.${movement}`, {rank: nextRank});
           return (
             <View

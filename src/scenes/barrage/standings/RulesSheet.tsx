@@ -5,10 +5,10 @@ import {Field} from '@/components/Field/Field';
 import {Column, Row} from '@/components/Layout/Layout';
 import {Sheet} from '@/components/Sheet/Sheet';
 import type {SheetHandle} from '@/components/Sheet/useSheet';
+import {StatTile} from '@/components/StatTile/StatTile';
 import {Text} from '@/components/Text/Text';
 import {translate} from '@/i18n';
 import {formatMovementRules} from '@/i18n/seasonText';
-import {useStyles} from './styles';
 
 const CRITERIA = [
   'points',
@@ -26,7 +26,6 @@ export function RulesSheet({
   season: Season;
   controller: SheetHandle;
 }): ReactNode {
-  const styles = useStyles();
   return (
     <Sheet controller={controller} title={translate('barrage.rules.title')}>
       <Column gap="lg">
@@ -35,12 +34,11 @@ export function RulesSheet({
           hint={translate('barrage.rules.pointsHint')}>
           <Row>
             {RESULT_KINDS.map(kind => (
-              <Card key={kind} accessible style={styles.pointsCard}>
-                <Text variant="stat">{season[`${kind}Points`]}</Text>
-                <Text variant="caption" color="textMuted" numberOfLines={1}>
-                  {translate(`barrage.rules.${kind}`)}
-                </Text>
-              </Card>
+              <StatTile
+                key={kind}
+                label={translate(`barrage.rules.${kind}`)}
+                value={String(season[`${kind}Points`])}
+              />
             ))}
           </Row>
         </Field>

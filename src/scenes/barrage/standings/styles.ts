@@ -16,5 +16,4 @@ export const useStyles = createStylesHook(({colors}) => ({
   countCell: {minWidth: 24, textAlign: 'center'},
   setsCell: {minWidth: 38, textAlign: 'center'},
   pointsCell: {minWidth: 34, textAlign: 'center'},
-  pointsCard: {flex: 1, gap: 0},
 }));

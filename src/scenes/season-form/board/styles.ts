@@ -23,10 +23,11 @@ export const useStyles = createStylesHook(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // Indented, so that it leaves the drop target's label visible.
   draggedRow: {
     position: 'absolute',
     top: 0,
-    left: '22%',
+    left: 116,
     right: SPACING.sm,
     flexDirection: 'row',
     borderRadius: RADIUS.field,
@@ -44,7 +45,7 @@ export const useStyles = createStylesHook(({colors}) => ({
   },
   dropTarget: {
     flex: 1,
-    alignItems: 'center',
+    paddingLeft: SPACING.md,
     justifyContent: 'center',
     borderRadius: RADIUS.cell,
     borderWidth: 1,
