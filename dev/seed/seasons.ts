@@ -28,6 +28,15 @@ const WALKOVER_INTERVAL = 11;
 /** By quarter, in the southern hemisphere. */
 const SEASON_NAMES = ['Summer', 'Autumn', 'Winter', 'Spring'];
 
+/** The API orders a round's fixtures by profile id, which differs from one seeding to the next. */
+function listFixturesByRound(season: Season): Fixture[] {
+  return listSeasonFixtures(season).sort(
+    (first, second) =>
+      first.round - second.round ||
+      first.player1.displayName.localeCompare(second.player1.displayName),
+  );
+}
+
 function listPlayers(club: SeedGroup, fixture: Fixture): SeedPlayer[] {
   return listFixturePlayerIds(fixture).map(id => club.members.find(member => member.id === id)!);
 }
@@ -64,9 +73,7 @@ async function seedResults(
   fixtures: Fixture[],
 ): Promise<void> {
   const random = createRandom(fixtures.length);
-  for (const [index, fixture] of fixtures
-    .toSorted((first, second) => first.round - second.round)
-    .entries()) {
+  for (const [index, fixture] of fixtures.entries()) {
     const roundContext = rewindContext(startContext, -fixture.round * ROUND_DAYS);
     const fixtureId = fixture.id;
     if ((index + 1) % WALKOVER_INTERVAL === 0) {
@@ -96,13 +103,13 @@ export async function seedSeasons(context: Context, club: SeedGroup): Promise<vo
   await seedResults(
     rewindContext(context, CLOSED_START_DAYS_AGO),
     club,
-    listSeasonFixtures(firstSeason),
+    listFixturesByRound(firstSeason),
   );
   const closingContext = rewindContext(context, CLOSED_START_DAYS_AGO - SEASON_DAYS);
   const closedSeason = await closeSeason(closingContext, {seasonId: firstSeason.id, profileId}, {});
 
   const divisions = seedByMovement(players, DIVISION_COUNT, closedSeason);
-  const fixtures = listSeasonFixtures(
+  const fixtures = listFixturesByRound(
     await seedStartedSeason(context, club, ACTIVE_START_DAYS_AGO, divisions),
   );
   const playedFixtures = fixtures.filter(({round}) => round * ROUND_DAYS < ACTIVE_START_DAYS_AGO);

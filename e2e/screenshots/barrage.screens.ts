@@ -64,7 +64,7 @@ test("the organiser's tools", async ({page}) => {
   await tapButton(page, translate('barrage.close.title'));
   await captureScreen(page, 'close-season-confirm');
   await dismissSheet(page);
-  await tapButton(page, translate('common.close'));
+  await tapButton(page, translate('common.back'));
   await tapButton(page, matchPrefix(translate('barrage.manage.players')));
   await captureScreen(page, 'season-players');
   await tapButton(page, /^Maximiliano/);

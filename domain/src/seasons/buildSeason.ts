@@ -1,7 +1,16 @@
 import type {RegisteredPlayer} from '../common/types';
 import {listMovementZones} from './movement';
 import {computeSortedTotals} from './standings';
-import type {Division, Fixture, FixtureRecord, FixtureStatus, Season, SeasonRecord} from './types';
+import type {
+  Division,
+  DivisionEntry,
+  Fixture,
+  FixtureRecord,
+  FixtureStatus,
+  Season,
+  SeasonRecord,
+  SeasonSummary,
+} from './types';
 
 /** For API clients. The app translates the rank instead. */
 export function getDivisionName(rank: number): string {
@@ -41,12 +50,14 @@ function buildFixture(record: FixtureRecord, playersById: Map<string, Registered
   };
 }
 
-function buildDivision(season: SeasonRecord, rank: number): Division {
-  const entries = season.entries.filter(entry => entry.divisionRank === rank);
+function buildDivision(
+  season: SeasonSummary,
+  rank: number,
+  entries: DivisionEntry[],
+  fixtureRecords: FixtureRecord[],
+): Division {
   const playersById = new Map(entries.map(({player}) => [player.profileId, player]));
-  const fixtures = season.fixtures
-    .filter(record => record.divisionRank === rank)
-    .map(record => buildFixture(record, playersById));
+  const fixtures = fixtureRecords.map(record => buildFixture(record, playersById));
 
   const zones = listMovementZones(season, rank, entries.length);
   const standings = computeSortedTotals(season, entries, fixtures).map((totals, index) => {
@@ -58,10 +69,16 @@ function buildDivision(season: SeasonRecord, rank: number): Division {
 }
 
 /** Derives every division's standings from its fixtures. */
-export function buildSeason(record: SeasonRecord): Season {
-  const {entries: _entries, fixtures: _fixtures, ...summary} = record;
-  const divisions = Array.from({length: record.divisionCount}, (_, index) =>
-    buildDivision(record, index + 1),
-  );
+export function buildSeason({entries, fixtures, ...summary}: SeasonRecord): Season {
+  const divisions = Array.from({length: summary.divisionCount}, (_, index) => {
+    const rank = index + 1;
+    const isInDivision = (item: {divisionRank: number}): boolean => item.divisionRank === rank;
+    return buildDivision(
+      summary,
+      rank,
+      entries.filter(isInDivision),
+      fixtures.filter(isInDivision),
+    );
+  });
   return {...summary, divisions};
 }

@@ -79,7 +79,7 @@ export const barrage: typeof en.barrage = {
       stay: 'Você continua na Divisão %{rank}',
     },
   },
-  winner: '1º lugar da Divisão %{rank}',
+  winner: 'Divisão %{rank} · 1º lugar',
   whoMoved: 'Quem subiu e desceu',
   nextSeason: 'Montar a próxima temporada',
   nextSeasonHint: 'Ela parte da classificação final',
@@ -156,7 +156,7 @@ export const barrage: typeof en.barrage = {
     removed: 'Ao salvar, a partida fica no seu histórico, fora da barragem.',
   },
   manage: {
-    title: 'Temporadas da barragem',
+    title: 'Temporadas',
     newSeason: 'Nova temporada',
     currentSeason: 'Temporada atual',
     fixturesPlayed: 'de %{count} jogos disputados',

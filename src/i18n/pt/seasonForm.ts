@@ -60,7 +60,7 @@ export const seasonForm: typeof en.seasonForm = {
     'Ao começar, os jogos são criados e cada jogador é avisado da sua divisão. Depois disso, só a data final pode mudar.',
   otherSeasonActive:
     '%{name} ainda está em andamento. Salve como rascunho e comece depois de encerrá-la.',
-  start: 'Começar temporada',
+  start: 'Começar',
   saveDraft: 'Salvar rascunho',
   started: 'A temporada começou.',
   draftSaved: 'Rascunho salvo.',

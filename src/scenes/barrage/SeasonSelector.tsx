@@ -4,6 +4,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type {ReactNode} from 'react';
 import {Button} from '@/components/Button/Button';
 import {Icon} from '@/components/Icon/Icon';
+import {IconButton} from '@/components/IconButton/IconButton';
 import {Row} from '@/components/Layout/Layout';
 import {OptionSheet} from '@/components/Sheet/OptionSheet';
 import {useSheet} from '@/components/Sheet/useSheet';
@@ -11,6 +12,7 @@ import {Text} from '@/components/Text/Text';
 import {Touchable} from '@/components/Touchable/Touchable';
 import {translate} from '@/i18n';
 import {describeSeason} from '@/i18n/seasonText';
+import {useIsCompactWidth} from '../shared/useIsCompactWidth';
 import {styles} from './styles';
 import type {BarrageViewModel} from './useBarrageViewModel';
 
@@ -18,6 +20,15 @@ interface SeasonSelectorProps {
   season: Season;
   summaries: SeasonSummary[];
   viewModel: BarrageViewModel;
+}
+
+function OwnDivisionButton({onPress}: {onPress: () => void}): ReactNode {
+  const props = {icon: LocateFixed, label: translate('barrage.myDivision'), onPress};
+  return useIsCompactWidth() ? (
+    <IconButton {...props} />
+  ) : (
+    <Button variant="secondary" size="small" {...props} />
+  );
 }
 
 export function SeasonSelector({season, summaries, viewModel}: SeasonSelectorProps): ReactNode {
@@ -48,13 +59,7 @@ export function SeasonSelector({season, summaries, viewModel}: SeasonSelectorPro
         </Text>
       </Touchable>
       {ownDivisionRank !== undefined && season.divisionCount > 1 && (
-        <Button
-          variant="secondary"
-          size="small"
-          icon={LocateFixed}
-          label={translate('barrage.myDivision')}
-          onPress={() => viewModel.selectDivision(ownDivisionRank)}
-        />
+        <OwnDivisionButton onPress={() => viewModel.selectDivision(ownDivisionRank)} />
       )}
       <OptionSheet
         controller={seasonSheet}

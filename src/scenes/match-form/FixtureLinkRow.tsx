@@ -8,10 +8,12 @@ import {SwitchRow} from '@/components/SwitchRow/SwitchRow';
 import {translate} from '@/i18n';
 import {formatFixtureContext} from '@/i18n/seasonText';
 import {useFixtureSummary} from '../shared/useFixtureSummary';
+import {useIsCompactWidth} from '../shared/useIsCompactWidth';
 import type {FixtureLink} from './useFixtureLink';
 
 export function FixtureLinkRow({link}: {link: FixtureLink}): ReactNode {
   const fixture = useFixtureSummary(link.offeredFixtureId);
+  const isCompact = useIsCompactWidth();
   const isLinked = link.fixtureId !== null;
 
   if (link.offeredFixtureId === null) {
@@ -24,7 +26,7 @@ export function FixtureLinkRow({link}: {link: FixtureLink}): ReactNode {
   return (
     <ListGroup>
       <SwitchRow
-        leading={<IconTile icon={Trophy} tone={isLinked ? 'primary' : 'neutral'} />}
+        leading={!isCompact && <IconTile icon={Trophy} tone={isLinked ? 'primary' : 'neutral'} />}
         title={translate('barrage.link.title')}
         subtitle={fixture && formatFixtureContext(fixture)}
         isOn={isLinked}

@@ -79,6 +79,7 @@ export function DivisionBoard({
     <Column isFlexible onLayout={viewport.handleLayout}>
       <Animated.ScrollView
         ref={viewport.scrollRef}
+        onScroll={viewport.handleScroll}
         contentContainerStyle={{height: getBoardHeight(items.length)}}>
         {items.map(({key}) => {
           const index = previewItems.findIndex(item => item.key === key);

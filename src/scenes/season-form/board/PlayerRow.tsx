@@ -1,6 +1,6 @@
 import type {RegisteredPlayer} from '@tramline/domain';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, type PanGesture} from 'react-native-gesture-handler';
 import {Avatar} from '@/components/Avatar/Avatar';
@@ -21,7 +21,10 @@ interface PlayerRowProps {
   onPress: () => void;
 }
 
-export function PlayerLabel({player}: {player: RegisteredPlayer}): ReactNode {
+export function PlayerLabel({
+  player,
+  children,
+}: PropsWithChildren<{player: RegisteredPlayer}>): ReactNode {
   const styles = useStyles();
   return (
     <Row gap="md" isFlexible style={styles.label}>
@@ -31,7 +34,7 @@ export function PlayerLabel({player}: {player: RegisteredPlayer}): ReactNode {
           {player.displayName}
         </Text>
       </Column>
-      {player.level !== null && <Badge label={formatLevel(player.level)} />}
+      {children}
     </Row>
   );
 }
@@ -53,7 +56,9 @@ export function PlayerRow({player, gesture, isDropTarget, onPress}: PlayerRowPro
         aria-label={translate('seasonForm.movePlayer', {name: player.displayName})}
         onPress={onPress}
         style={styles.playerButton}>
-        <PlayerLabel player={player} />
+        <PlayerLabel player={player}>
+          {player.level !== null && <Badge label={formatLevel(player.level)} />}
+        </PlayerLabel>
       </Touchable>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} testID={`drag-handle-${player.profileId}`}>

@@ -31,6 +31,15 @@ interface BoardDrag {
   createGesture: (profileId: string, index: number) => PanGesture;
 }
 
+/** Only the edge towards which the row has moved counts, so a row can be dragged away from the other. */
+function computeScrollVelocity(rowTop: number, startTop: number, maxRowTop: number): number {
+  'worklet';
+  const isMovingDown = rowTop > clamp(startTop, 0, maxRowTop - 1);
+  const edgeDistance = isMovingDown ? maxRowTop - rowTop : rowTop;
+  const speed = Math.max(0, 1 - edgeDistance / SCROLL_ZONE_HEIGHT) * MAX_SCROLL_POINTS_PER_MS;
+  return isMovingDown ? speed : -speed;
+}
+
 /** Follows a drag on the UI thread. React only hears of a change of the target row. */
 export function useBoardDrag(
   {scrollRef, scrollOffset, height}: BoardViewport,
@@ -59,9 +68,7 @@ export function useBoardDrag(
   );
 
   const autoScroll = useFrameCallback(({timeSincePreviousFrame}) => {
-    const topDepth = Math.max(0, SCROLL_ZONE_HEIGHT - draggedRowTop.get());
-    const bottomDepth = Math.max(0, SCROLL_ZONE_HEIGHT - (maxRowTop - draggedRowTop.get()));
-    const velocity = ((bottomDepth - topDepth) / SCROLL_ZONE_HEIGHT) * MAX_SCROLL_POINTS_PER_MS;
+    const velocity = computeScrollVelocity(draggedRowTop.get(), startTop.get(), maxRowTop);
     if (velocity !== 0) {
       const offset = scrollOffset.get() + velocity * (timeSincePreviousFrame ?? 0);
       scrollTo(

@@ -3,8 +3,10 @@ import {useWindowDimensions, type LayoutChangeEvent} from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedRef,
-  useScrollOffset,
+  useAnimatedScrollHandler,
+  useSharedValue,
   type AnimatedRef,
+  type ScrollHandlerProcessed,
   type SharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -20,11 +22,13 @@ export interface BoardViewport {
   /** Whether the row at this board index is on screen, or close enough to be mounted. */
   isNearViewport: (index: number) => boolean;
   handleLayout: (event: LayoutChangeEvent) => void;
+  handleScroll: ScrollHandlerProcessed;
 }
 
 export function useBoardViewport(): BoardViewport {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [pageIndex, setPageIndex] = useState(0);
 
@@ -44,6 +48,7 @@ export function useBoardViewport(): BoardViewport {
     isNearViewport: index =>
       index >= (pageIndex - 1) * ROWS_PER_PAGE &&
       index <= (pageIndex + 2) * ROWS_PER_PAGE + height / ROW_HEIGHT,
+    handleScroll,
     handleLayout: event => setHeight(event.nativeEvent.layout.height),
   };
 }
