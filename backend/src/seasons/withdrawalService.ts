@@ -32,8 +32,7 @@ async function applyWithdrawal(
   await markEntryWithdrawn(transaction, season.id, playerId);
 
   const playableFixtures = listSeasonFixtures(season).filter(
-    fixture =>
-isFixturePlayer(fixture, playerId) && isFixturePlayable(season, fixture),
+    fixture => isFixturePlayer(fixture, playerId) && isFixturePlayable(season, fixture),
   );
   for (const fixture of playableFixtures) {
     const winnerId = getFixtureOpponent(fixture, playerId).profileId;
