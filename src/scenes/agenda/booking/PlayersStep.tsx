@@ -1,16 +1,12 @@
 import {includesName, MAX_LINKED_PLAYER_COUNT, type RegisteredPlayer} from '@tramline/domain';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {Avatar} from '@/components/Avatar/Avatar';
+import {CheckboxRow} from '@/components/CheckboxRow/CheckboxRow';
 import {ErrorState} from '@/components/EmptyState/ErrorState';
 import {Field} from '@/components/Field/Field';
-import {Icon} from '@/components/Icon/Icon';
 import {ListGroup} from '@/components/ListGroup/ListGroup';
-import {ListRow} from '@/components/ListRow/ListRow';
 import {ListSkeleton} from '@/components/Skeleton/Skeleton';
 import {Text} from '@/components/Text/Text';
-import {Touchable} from '@/components/Touchable/Touchable';
 import {useGetMembersQuery} from '@/data/endpoints/groups';
 import {useProfile} from '@/data/hooks';
 import {translate} from '@/i18n';
@@ -24,29 +20,15 @@ const MAX_ROW_COUNT = 30;
 
 function PlayerOption({player, draft}: {player: RegisteredPlayer; draft: BookingDraft}): ReactNode {
   const isLinked = draft.players.some(({profileId}) => profileId === player.profileId);
-  const isDisabled = !isLinked && draft.players.length >= MAX_LINKED_PLAYER_COUNT;
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isLinked}
-      disabled={isDisabled}
-      onPress={() => draft.togglePlayer(player)}>
-      <ListRow
-        leading={<Avatar player={player} />}
-        title={player.displayName}
-        titleColor={isDisabled ? 'textMuted' : 'text'}
-        subtitle={describePlayer(player)}
-        trailing={
-          !isDisabled && (
-            <Icon
-              icon={isLinked ? CircleCheck : Circle}
-              color={isLinked ? 'primaryText' : 'textMuted'}
-              size={22}
-            />
-          )
-        }
-      />
-    </Touchable>
+    <CheckboxRow
+      leading={<Avatar player={player} />}
+      title={player.displayName}
+      subtitle={describePlayer(player)}
+      isChecked={isLinked}
+      isDisabled={!isLinked && draft.players.length >= MAX_LINKED_PLAYER_COUNT}
+      onChange={() => draft.togglePlayer(player)}
+    />
   );
 }
 
