@@ -92,3 +92,49 @@ it.each(['nonsense', crypto.randomUUID()])(
     expect((await user.get(`/groups/${groupId}`)).status).toBe(404);
   },
 );
+
+it('creates one group for a repeated post of one id', async () => {
+  const user = await server.createUser();
+  const id = crypto.randomUUID();
+  await createTestGroup(user, [], {id});
+
+  await createTestGroup(user, [], {id});
+
+  expect((await user.get('/groups')).body.items).toMatchObject([{id}]);
+});
+
+it("gives no access to a user who posts another group's id", async () => {
+  const group = await createTestGroup(await server.createUser());
+
+  const response = await (await server.createUser()).post('/groups', group);
+
+  expect(response.status).toBe(404);
+});
+
+it('refuses a 51st group', async () => {
+  const user = await server.createUser();
+  await Promise.all(
+    Array.from({length: 50}, () => createTestGroup(user, [], {visibility: 'private'})),
+  );
+
+  const {body} = await user.post('/groups', {name: 'Hill Park', city: 'Recife', timeZone: 'UTC'});
+
+  expect(body.error.code).toBe('group_limit_reached');
+});
+
+it('refuses a request to a group with 1,000 memberships', async () => {
+  const group = await createTestGroup(await server.createUser());
+  await server.database.query(
+    `WITH applicants AS (
+       INSERT INTO profiles (starting_level, level, created_at)
+       SELECT 3, 3, now() FROM generate_series(1, 999) RETURNING id
+     )
+     INSERT INTO memberships (group_id, profile_id, status, requested_at)
+     SELECT $1, id, 'pending', now() FROM applicants`,
+    [group.id],
+  );
+
+  const {body} = await (await server.createUser()).post(`/groups/${group.id}/requests`);
+
+  expect(body.error.code).toBe('group_full');
+});

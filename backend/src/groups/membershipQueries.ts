@@ -57,6 +57,19 @@ export async function updateMemberAccess(
   );
 }
 
+export async function countMemberships(
+  database: Queryable,
+  {groupId, profileId}: MembershipKey,
+): Promise<{ofGroup: number; ofProfile: number}> {
+  const [counts] = await database.query<{ofGroup: number; ofProfile: number}>(
+    `SELECT count(*) FILTER (WHERE group_id = $1) AS "ofGroup",
+       count(*) FILTER (WHERE profile_id = $2) AS "ofProfile"
+     FROM memberships WHERE status IN ('active', 'pending') AND (group_id = $1 OR profile_id = $2)`,
+    [groupId, profileId],
+  );
+  return counts!;
+}
+
 export function findEntryRequests(database: Queryable, groupId: string): Promise<EntryRequest[]> {
   return database.query<EntryRequest>(
     `SELECT ${PLAYER_COLUMNS_SQL}, to_json(requested_at) AS "requestedAt"

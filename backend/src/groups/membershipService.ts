@@ -1,11 +1,37 @@
 import {isLastAdmin, isSameAccess, type Member, type MemberPatch} from '@tramline/domain';
 import type {Context} from '../context';
+import type {Queryable} from '../database/database';
 import {createNotFoundError, HttpError} from '../http/errors';
 import {insertNotifications} from '../notifications/queries';
 import {requireAdmin, requireMembership} from './accessService';
 import {lockGroup} from './locks';
-import {findActiveMembers, updateMemberAccess} from './membershipQueries';
+import {countMemberships, findActiveMembers, updateMemberAccess} from './membershipQueries';
 import type {MembershipKey} from './queries';
+
+const MAX_MEMBERSHIPS_PER_GROUP = 1_000;
+const MAX_MEMBERSHIPS_PER_PROFILE = 50;
+
+/** Runs after a membership is stored. Pending requests count too. */
+export async function assertMembershipLimits(
+  transaction: Queryable,
+  key: MembershipKey,
+): Promise<void> {
+  const {ofGroup, ofProfile} = await countMemberships(transaction, key);
+  if (ofGroup > MAX_MEMBERSHIPS_PER_GROUP) {
+    throw new HttpError(
+      422,
+      'group_full',
+      `group ${key.groupId} has ${MAX_MEMBERSHIPS_PER_GROUP} memberships`,
+    );
+  }
+  if (ofProfile > MAX_MEMBERSHIPS_PER_PROFILE) {
+    throw new HttpError(
+      422,
+      'group_limit_reached',
+      `caller has ${MAX_MEMBERSHIPS_PER_PROFILE} memberships`,
+    );
+  }
+}
 
 export function assertNotLastAdmin(members: Member[], profileId: string): void {
   if (isLastAdmin(members, profileId)) {

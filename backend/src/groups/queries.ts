@@ -31,14 +31,15 @@ const GROUP_COLUMNS_SQL = `
 export const ACTIVE_MEMBERS_SQL = `
   FROM memberships members WHERE members.group_id = groups.id AND members.status = 'active'`;
 
+/** Returns false, and changes nothing, if the id is taken. */
 export async function insertGroup(
   database: Queryable,
-  group: GroupInput & {createdBy: string; inviteCode: string},
-): Promise<string> {
-  const [row] = await database.query<{id: string}>(
+  group: GroupInput & {id: string; createdBy: string; inviteCode: string},
+): Promise<boolean> {
+  const rows = await database.query(
     `INSERT INTO groups
-       (name, city, search_text, time_zone, visibility, require_confirmation, created_by, invite_code)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING id`,
+       (name, city, search_text, time_zone, visibility, require_confirmation, created_by, invite_code, id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT (id) DO NOTHING RETURNING id`,
     [
       group.name,
       group.city,
@@ -48,9 +49,10 @@ export async function insertGroup(
       group.requireConfirmation,
       group.createdBy,
       group.inviteCode,
+      group.id,
     ],
   );
-  return row!.id;
+  return rows.length > 0;
 }
 
 export async function updateGroup(

@@ -12,6 +12,7 @@ import {
   findEntryRequests,
   upsertPendingMembership,
 } from './membershipQueries';
+import {assertMembershipLimits} from './membershipService';
 import {findGroupAccess, type MembershipKey} from './queries';
 import {requireOwnGroup} from './service';
 
@@ -27,6 +28,7 @@ function createRequest({database, clock}: Context, applicant: MembershipKey): Pr
     const now = clock.getNow();
     const isNew = await upsertPendingMembership(transaction, applicant, now);
     if (isNew) {
+      await assertMembershipLimits(transaction, applicant);
       const managers = members.filter(member => hasPermission(member, 'manage_members'));
       await insertNotifications(
         transaction,

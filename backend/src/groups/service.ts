@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {
   hasPermission,
   idSchema,
@@ -18,6 +19,7 @@ import {requireAdmin, requireMembership} from './accessService';
 import {generateInviteCode} from './inviteService';
 import {lockGroup, lockProfileMemberships} from './locks';
 import {activateMembership, upsertPendingMembership} from './membershipQueries';
+import {assertMembershipLimits} from './membershipService';
 import {findGroupsByProfile, insertGroup, updateGroup, type MembershipKey} from './queries';
 import {findPublicGroups} from './searchQueries';
 
@@ -49,21 +51,25 @@ export async function requireOwnGroup(
 export function createGroup(
   {database, clock}: Context,
   profileId: string,
-  input: CreateGroupRequest,
+  {id: groupId = randomUUID(), ...input}: CreateGroupRequest,
 ): Promise<Group> {
   const timeZone = parseTimeZone(input.timeZone);
   return database.runTransaction(async transaction => {
     await lockProfileMemberships(transaction, profileId);
-    const groupId = await insertGroup(transaction, {
+    const isNew = await insertGroup(transaction, {
       ...NEW_GROUP_DEFAULTS,
       ...input,
+      id: groupId,
       timeZone,
       createdBy: profileId,
       inviteCode: generateInviteCode(),
     });
     const creator = {groupId, profileId};
-    await upsertPendingMembership(transaction, creator, clock.getNow());
-    await activateMembership(transaction, creator, 'admin', clock.getNow());
+    if (isNew) {
+      await upsertPendingMembership(transaction, creator, clock.getNow());
+      await assertMembershipLimits(transaction, creator);
+      await activateMembership(transaction, creator, 'admin', clock.getNow());
+    }
     return requireOwnGroup(transaction, creator);
   });
 }

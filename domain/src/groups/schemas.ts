@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {createTextSchema, pageQuerySchema, searchSchema} from '../common/schemas';
+import {createTextSchema, idSchema, pageQuerySchema, searchSchema} from '../common/schemas';
 import {PERMISSIONS, ROLES, VISIBILITIES, type BookingRules} from './types';
 
 export const MAX_GROUP_TEXT_LENGTH = 60;
@@ -27,7 +27,9 @@ export const groupInputSchema = z.object({
 
 export const NEW_GROUP_DEFAULTS = {visibility: 'public', requireConfirmation: true} as const;
 
-export const createGroupSchema = groupInputSchema.partial({
+/** An `id` from the client makes a repeated post harmless. */
+export const createGroupSchema = groupInputSchema.extend({id: idSchema}).partial({
+  id: true,
   visibility: true,
   requireConfirmation: true,
 });

@@ -58,4 +58,9 @@ export interface SelectablePlayer extends Player {
   matchCount: number;
 }
 
-export type GroupErrorCode = 'last_admin' | 'request_not_pending' | 'invite_code_unknown';
+export type GroupErrorCode =
+  | 'last_admin'
+  | 'group_full'
+  | 'group_limit_reached'
+  | 'request_not_pending'
+  | 'invite_code_unknown';

@@ -153,6 +153,8 @@ export const groups = {
 };
 
 export const groupsErrors = {
+  group_full: 'This group is full.',
+  group_limit_reached: "You're in as many groups as you can be. Leave one, or withdraw a request.",
   last_admin: 'A group needs an admin. Make another member an admin first.',
   request_not_pending: 'This request was withdrawn or has already been answered.',
   invite_code_unknown: 'No group has this code. Check it, or ask an admin for the current one.',

@@ -155,6 +155,8 @@ export const groups: typeof en.groups = {
 };
 
 export const groupsErrors: typeof en.groupsErrors = {
+  group_full: 'Este grupo está cheio.',
+  group_limit_reached: 'Você atingiu o limite de grupos. Saia de um ou cancele um pedido.',
   last_admin: 'Um grupo precisa de um admin. Torne outro membro admin primeiro.',
   request_not_pending: 'Este pedido foi retirado ou já foi respondido.',
   invite_code_unknown: 'Nenhum grupo tem este código. Confira ou peça o código atual a um admin.',

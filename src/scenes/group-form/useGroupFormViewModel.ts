@@ -9,6 +9,7 @@ import {
 import {useState} from 'react';
 import {useForm, type Control} from 'react-hook-form';
 import {getTimeZone} from 'react-native-localize';
+import {v4 as generateUuid} from 'uuid';
 import {showSuccessToast} from '@/components/Toast/Toast';
 import {useCreateGroupMutation, useUpdateGroupMutation} from '@/data/endpoints/groups';
 import {useIsOnline} from '@/data/hooks';
@@ -37,6 +38,7 @@ export function useGroupFormViewModel(): GroupFormViewModel {
   const {editedGroup} = useRouteParams<'GroupForm'>();
   const [createGroup] = useCreateGroupMutation();
   const [updateGroup] = useUpdateGroupMutation();
+  const [newGroupId] = useState(() => generateUuid());
   const [isTimeZoneRejected, setIsTimeZoneRejected] = useState(false);
   const {control, handleSubmit, formState, setError, setFocus} = useForm<GroupInput>({
     resolver: zodResolver(groupInputSchema),
@@ -50,7 +52,7 @@ export function useGroupFormViewModel(): GroupFormViewModel {
       exit.closeForm();
       showSuccessToast(translate('groupAdmin.form.saved'));
     } else {
-      const group = await createGroup(input).unwrap();
+      const group = await createGroup({...input, id: newGroupId}).unwrap();
       exit.replaceForm('GroupHome', {groupId: group.id});
     }
   }
