@@ -24,7 +24,7 @@ for (const platform of ['android', 'ios']) {
     throw new Error(`${bundlePath} has ${size} bytes; the budget is ${MAX_BUNDLE_BYTES}`);
   }
   const {sources}: {sources: string[]} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const devSource = sources.find(source => source.startsWith(__dirname + path.sep));
+  const devSource = sources.find(source => source.startsWith(path.join(__dirname, path.sep)));
   if (devSource) {
     throw new Error(`${bundlePath} contains ${devSource}`);
   }

@@ -5,6 +5,9 @@ import type {HttpConfig} from './config';
 import type {Context} from './context';
 import {startJobs} from './jobs';
 
+/** Above the usual 60 seconds of a proxy, which could otherwise reuse a connection as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 export interface RunningServer {
   port: number;
   /** Finishes the requests and jobs in flight, then closes the database. */
@@ -13,6 +16,7 @@ export interface RunningServer {
 
 export async function startServer(context: Context, config: HttpConfig): Promise<RunningServer> {
   const server = createApp(context, config).listen(config.PORT, config.HOST);
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');
   const stopJobs = startJobs(context);
 

@@ -33,6 +33,7 @@ export async function createSampleRequests(server) {
     groupId: group.id,
     memberId: tom.id,
     playerId: tom.id,
+    profileId: tom.id,
     applicantId: applicant.id,
     matchId: ownMatch.id,
     seasonId: season.id,

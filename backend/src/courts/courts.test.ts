@@ -205,3 +205,11 @@ describe('a court that closes at 24:00', () => {
     expect((await member.post(`/reservations/${booking.id}/cancel`)).status).toBe(200);
   });
 });
+
+it('adds one court for a repeated post of one id', async () => {
+  const {admin, group, court} = await createGroupWithCourt(server);
+
+  await createTestCourt(admin, group, {id: court.id});
+
+  expect((await admin.get(`/groups/${group.id}/courts`)).body.items).toHaveLength(1);
+});

@@ -24,16 +24,17 @@ export function findCourtsByGroup(database: Queryable, groupId: string): Promise
   );
 }
 
+/** Returns undefined, and changes nothing, if the id is taken. */
 export async function insertCourt(
   transaction: Queryable,
   groupId: string,
-  {name, surface, openingTime, closingTime, slotMinutes}: CourtInput,
-): Promise<Court> {
+  {id, name, surface, openingTime, closingTime, slotMinutes}: CourtInput & {id: string},
+): Promise<Court | undefined> {
   const [court] = await transaction.query<Court>(
-    `INSERT INTO courts (group_id, name, surface, opening_time, closing_time, slot_minutes)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO courts (id, group_id, name, surface, opening_time, closing_time, slot_minutes)
+     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING
      RETURNING ${COURT_COLUMNS_SQL}`,
-    [groupId, name, surface, openingTime, closingTime, slotMinutes],
+    [id, groupId, name, surface, openingTime, closingTime, slotMinutes],
   );
   return court!;
 }

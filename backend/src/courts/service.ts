@@ -1,16 +1,17 @@
+import {randomUUID} from 'node:crypto';
 import {
   MAX_COURT_COUNT,
   validateOpeningHours,
   type Court,
-  type CourtInput,
   type CourtList,
   type CourtPatch,
+  type CreateCourtRequest,
   type Slot,
 } from '@tramline/domain';
 import type {Context} from '../context';
 import {requireMembership, requirePermission} from '../groups/accessService';
 import type {MembershipKey} from '../groups/queries';
-import {assertNoViolations, HttpError} from '../http/errors';
+import {assertNoViolations, createViolationError, HttpError} from '../http/errors';
 import {cancelFutureCourtBookings} from '../reservations/cancellationService';
 import {findSlotReservations} from '../reservations/queries';
 import {
@@ -38,18 +39,27 @@ export async function listCourts(
 export function createCourt(
   {database}: Context,
   caller: MembershipKey,
-  input: CourtInput,
+  {id = randomUUID(), ...input}: CreateCourtRequest,
 ): Promise<Court> {
   return database.runTransaction(async transaction => {
     await lockAgenda(transaction, caller.groupId);
     await requirePermission(transaction, caller, 'manage_courts');
     assertNoViolations(validateOpeningHours(input));
     const courts = await findCourtsByGroup(transaction, caller.groupId);
+    const storedCourt = courts.find(court => court.id === id);
+    if (storedCourt) {
+      return storedCourt;
+    }
     if (courts.length >= MAX_COURT_COUNT) {
       const message = `group ${caller.groupId} already has ${MAX_COURT_COUNT} courts`;
       throw new HttpError(422, 'court_limit_reached', message);
     }
-    return insertCourt(transaction, caller.groupId, input);
+    const court = await insertCourt(transaction, caller.groupId, {...input, id});
+    if (!court) {
+      const message = `id ${id} belongs to another group`;
+      throw createViolationError([{code: 'invalid_input', field: 'id', message}]);
+    }
+    return court;
   });
 }
 

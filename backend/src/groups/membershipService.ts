@@ -9,7 +9,7 @@ import {countMemberships, findActiveMembers, updateMemberAccess} from './members
 import type {MembershipKey} from './queries';
 
 const MAX_MEMBERSHIPS_PER_GROUP = 1_000;
-const MAX_MEMBERSHIPS_PER_PROFILE = 50;
+const MAX_MEMBERSHIPS_PER_PROFILE = 200;
 
 /** Runs after a membership is stored. Pending requests count too. */
 export async function assertMembershipLimits(

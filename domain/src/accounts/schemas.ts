@@ -26,7 +26,7 @@ export type AccountErrorCode =
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 /** Keyboards differ in how they encode accents, so a password is normalized before it is hashed. */
-export const existingPasswordSchema = z.string().normalize('NFC').min(1).max(MAX_PASSWORD_LENGTH);
+const existingPasswordSchema = z.string().normalize('NFC').min(1).max(MAX_PASSWORD_LENGTH);
 
 export const newPasswordSchema = existingPasswordSchema
   .min(MIN_PASSWORD_LENGTH)

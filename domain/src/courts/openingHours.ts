@@ -4,7 +4,7 @@ import type {CourtInput} from './schemas';
 import type {CourtErrorCode} from './types';
 
 /** Converts `HH:mm` to minutes after midnight. */
-export function parseWallClockTime(time: string): number {
+function parseWallClockTime(time: string): number {
   return moment.duration(time).asMinutes();
 }
 

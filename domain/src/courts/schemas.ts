@@ -35,9 +35,11 @@ export const courtInputSchema = z.object({
   slotMinutes: z.literal(SLOT_LENGTHS_MINUTES),
 });
 
+/** An `id` from the client makes a repeated post harmless. */
 export const createCourtSchema = courtInputSchema
-  .partial({openingTime: true, closingTime: true, slotMinutes: true})
-  .transform((input): CourtInput => ({...DEFAULT_COURT_HOURS, ...input}));
+  .extend({id: idSchema})
+  .partial({id: true, openingTime: true, closingTime: true, slotMinutes: true})
+  .transform(input => ({...DEFAULT_COURT_HOURS, ...input}));
 
 export const courtPatchSchema = courtInputSchema.extend({active: z.boolean()}).partial();
 
@@ -77,6 +79,7 @@ export const createBlockSchema = blockInputSchema.extend({
 
 export type Surface = (typeof SURFACES)[number];
 export type CourtInput = z.infer<typeof courtInputSchema>;
+export type CreateCourtRequest = z.infer<typeof createCourtSchema>;
 export type CourtPatch = z.infer<typeof courtPatchSchema>;
 export type CreateReservationRequest = z.infer<typeof createReservationSchema>;
 export type BlockPeriod = z.infer<typeof blockPeriodSchema>;

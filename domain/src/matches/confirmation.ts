@@ -9,7 +9,7 @@ import type {Match} from './types';
 const REVIEW_DAYS = 7;
 export const MAX_DISPUTE_REASON_LENGTH = 200;
 
-export const disputeReasonSchema = createTextSchema(0, MAX_DISPUTE_REASON_LENGTH);
+const disputeReasonSchema = createTextSchema(0, MAX_DISPUTE_REASON_LENGTH);
 export const confirmMatchSchema = z.object({version: versionSchema});
 export const disputeMatchSchema = confirmMatchSchema.extend({
   reason: disputeReasonSchema.nullish(),

@@ -41,7 +41,7 @@ const setSchema = z.object({
 });
 
 /** Checks types and ranges only; `validateMatchInput` checks the rules. */
-export const matchInputSchema = z.object({
+const matchInputSchema = z.object({
   format: z.enum(MATCH_FORMATS),
   scoring: z.enum(SCORINGS),
   playedOn: dateSchema,
@@ -60,7 +60,7 @@ export const createMatchSchema = matchInputSchema.extend({
 
 export const updateMatchSchema = matchInputSchema.extend({version: versionSchema});
 
-export const matchFiltersSchema = z.object({
+const matchFiltersSchema = z.object({
   format: z.enum(MATCH_FORMATS).optional(),
   groupId: z.union([idSchema, z.literal(NO_GROUP)]).optional(),
   result: z.enum(MATCH_RESULTS).optional(),

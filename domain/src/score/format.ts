@@ -2,7 +2,7 @@ import {getGames, getOppositeSide, getSetKind, getTiebreakPoints} from './setSco
 import type {Score, SetKind, SetScore, Side} from './types';
 
 /** Formats a set with `firstSide` first: `6–4`, `7–6 (7–5)`, or `10–8` for a match tiebreak. */
-export function formatSet(set: SetScore, kind: SetKind, firstSide: Side): string {
+function formatSet(set: SetScore, kind: SetKind, firstSide: Side): string {
   const secondSide = getOppositeSide(firstSide);
   const games = `${getGames(set, firstSide)}–${getGames(set, secondSide)}`;
   if (set.side1TiebreakPoints === null || set.side2TiebreakPoints === null) {

@@ -21,7 +21,7 @@ export function computeSetWinners({scoring, sets}: Score): (Side | null)[] {
   });
 }
 
-export function countSetsWon(score: Score, side: Side): number {
+function countSetsWon(score: Score, side: Side): number {
   return computeSetWinners(score).filter(winnerSide => winnerSide === side).length;
 }
 

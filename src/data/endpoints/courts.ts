@@ -1,4 +1,4 @@
-import type {Court, CourtInput, CourtList, CourtPatch, List, Slot} from '@tramline/domain';
+import type {Court, CourtList, CourtPatch, CreateCourtRequest, List, Slot} from '@tramline/domain';
 import {api} from '../api';
 
 const courtsApi = api.injectEndpoints({
@@ -11,7 +11,7 @@ const courtsApi = api.injectEndpoints({
       query: ({courtId, date}) => ({path: `/courts/${courtId}/slots`, query: {date}}),
       providesTags: ['Court', 'Reservation', 'Group', 'Profile'],
     }),
-    createCourt: build.mutation<Court, CourtInput & {groupId: string}>({
+    createCourt: build.mutation<Court, CreateCourtRequest & {groupId: string}>({
       query: ({groupId, ...body}) => ({method: 'POST', path: `/groups/${groupId}/courts`, body}),
       invalidatesTags: ['Court'],
     }),

@@ -5,7 +5,9 @@ import {
   validateOpeningHours,
   type CourtInput,
 } from '@tramline/domain';
+import {useState} from 'react';
 import {useForm, type Control} from 'react-hook-form';
+import {v4 as generateUuid} from 'uuid';
 import {showErrorToast, showSuccessToast} from '@/components/Toast/Toast';
 import {useCreateCourtMutation, useUpdateCourtMutation} from '@/data/endpoints/courts';
 import {useIsOnline} from '@/data/hooks';
@@ -28,6 +30,7 @@ export function useCourtFormViewModel(): CourtFormViewModel {
   const {groupId, editedCourt} = useRouteParams<'CourtForm'>();
   const [createCourt] = useCreateCourtMutation();
   const [updateCourt] = useUpdateCourtMutation();
+  const [newCourtId] = useState(() => generateUuid());
   const {control, handleSubmit, formState, watch} = useForm<CourtInput>({
     resolver: zodResolver(courtInputSchema),
     defaultValues: editedCourt ?? NEW_COURT_VALUES,
@@ -41,7 +44,7 @@ export function useCourtFormViewModel(): CourtFormViewModel {
     }
     const request = editedCourt
       ? updateCourt({...input, courtId: editedCourt.id})
-      : createCourt({...input, groupId});
+      : createCourt({...input, groupId, id: newCourtId});
     await request.unwrap();
     exit.closeForm();
     showSuccessToast(translate('courts.saved'));
