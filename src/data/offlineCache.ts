@@ -4,9 +4,9 @@ import {groupsApi} from './endpoints/groups';
 import {matchesApi} from './endpoints/matches';
 import {notificationsApi} from './endpoints/notifications';
 import {profileApi} from './endpoints/profile';
-import {OFFLINE_RESERVATION_ENDPOINTS} from './endpoints/reservations';
-import {OFFLINE_SEASON_ENDPOINTS} from './endpoints/seasons';
-import {OFFLINE_STATISTICS_ENDPOINTS} from './endpoints/statistics';
+import {reservationsApi} from './endpoints/reservations';
+import {seasonsApi} from './endpoints/seasons';
+import {statisticsApi} from './endpoints/statistics';
 import {sessionEnded} from './session/sessionSlice';
 import type {AppThunk} from './store';
 
@@ -18,9 +18,10 @@ const OFFLINE_ENDPOINTS = {
   getRecentMatches: matchesApi.endpoints.getRecentMatches,
   getMatchesToConfirm: confirmationApi.endpoints.getMatchesToConfirm,
   getUnreadCount: notificationsApi.endpoints.getUnreadCount,
-  ...OFFLINE_STATISTICS_ENDPOINTS,
-  ...OFFLINE_SEASON_ENDPOINTS,
-  ...OFFLINE_RESERVATION_ENDPOINTS,
+  getStatisticsSummary: statisticsApi.endpoints.getStatisticsSummary,
+  getOpenFixtures: seasonsApi.endpoints.getOpenFixtures,
+  getOwnDivisions: seasonsApi.endpoints.getOwnDivisions,
+  getOwnReservations: reservationsApi.endpoints.getOwnReservations,
 };
 
 type OfflineEndpoints = typeof OFFLINE_ENDPOINTS;

@@ -8,8 +8,7 @@ import {ProfileContext, useAppSelector, useOfflineData} from '@/data/hooks';
 import {LaunchScene} from '@/scenes/launch/LaunchScene';
 import {useTheme} from '@/theme';
 import {usePendingLink} from './deepLinks';
-import {SIGNED_OUT_SCENES} from './feature-scenes/account';
-import {FORM_SCENES, PROFILE_SETUP_SCENES} from './scenes';
+import {FORM_SCENES, PROFILE_SETUP_SCENES, SIGNED_OUT_SCENES} from './scenes';
 import {renderStackScreens, Stack} from './stack';
 import {TabNavigator} from './TabNavigator';
 

@@ -1,19 +1,21 @@
 import {useNavigation, useRoute, type NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import type {Match} from '@tramline/domain';
-import type {
-  AccountBrowseRoutes,
-  AccountFormRoutes,
-  SignedOutRoutes,
-} from './feature-routes/account';
-import type {BarrageBrowseRoutes, BarrageFormRoutes} from './feature-routes/barrage';
-import type {CourtBrowseRoutes, CourtFormRoutes} from './feature-routes/court';
-import type {GroupBrowseRoutes, GroupFormRoutes} from './feature-routes/group';
-import type {StatisticsBrowseRoutes} from './feature-routes/statistics';
+import type {Court, Group, Match, Player} from '@tramline/domain';
 
 /** The values that a new match starts with, as for a rematch. */
 export type MatchTemplate = Pick<Match, 'format' | 'groupId' | 'players'> &
   Partial<Pick<Match, 'scoring' | 'playedOn' | 'fixtureId'>>;
+
+export type SignedOutRoutes = {
+  SignIn: {email: string} | undefined;
+  SignUp: undefined;
+  ForgotPassword: {email: string};
+  ResetPassword: {email: string};
+};
+
+export const GROUP_TABS = ['ranking', 'matches', 'members', 'agenda'] as const;
+
+export type GroupTab = (typeof GROUP_TABS)[number];
 
 export type TabName = 'HomeTab' | 'MatchesTab' | 'StatisticsTab' | 'GroupsTab';
 
@@ -25,24 +27,56 @@ export type TabRootRoutes = {
 };
 
 /** Opened inside the current tab, with the tab bar. */
-export type BrowseRoutes = AccountBrowseRoutes &
-  CourtBrowseRoutes &
-  BarrageBrowseRoutes &
-  StatisticsBrowseRoutes &
-  GroupBrowseRoutes & {
-    MatchDetail: {matchId: string};
-    Inbox: undefined;
+export type BrowseRoutes = {
+  MatchDetail: {matchId: string};
+  Inbox: undefined;
+
+  Settings: undefined;
+  PersonalData: undefined;
+
+  PlayerDetail: {groupId: string; profileId: string};
+  HeadToHead: {opponent: Player};
+
+  GroupHome: {
+    groupId: string;
+    tab?: GroupTab;
+    /** The fixture that the agenda books a court for. */
+    fixtureId?: string;
   };
+  ManageGroup: {groupId: string};
+  ManageMembers: {groupId: string};
+
+  /** Opens on the newest started season and on the user's own division, unless others are named. */
+  Barrage: {groupId: string; seasonId?: string; divisionRank?: number};
+  ManageSeasons: {groupId: string};
+  CloseSeason: {seasonId: string};
+  SeasonPlayers: {seasonId: string};
+  SeasonPlayer: {seasonId: string; profileId: string};
+
+  Reservations: undefined;
+  ReservationDetail: {reservationId: string};
+  Courts: {groupId: string};
+  CourtDetail: {groupId: string; courtId: string};
+};
 
 /** Opened over the tab bar. */
-export type FormRoutes = AccountFormRoutes &
-  CourtFormRoutes &
-  BarrageFormRoutes &
-  GroupFormRoutes & {
-    /** `editedMatch` is the version that the user saw, which the edit is based on. */
-    MatchForm: {editedMatch?: Match; template?: MatchTemplate};
-    EditProfile: undefined;
-  };
+export type FormRoutes = {
+  /** `editedMatch` is the version that the user saw, which the edit is based on. */
+  MatchForm: {editedMatch?: Match; template?: MatchTemplate};
+  EditProfile: undefined;
+
+  DeleteAccount: undefined;
+
+  GroupForm: {editedGroup?: Group};
+  JoinGroup: {code?: string};
+
+  SeasonForm: {groupId: string; draftId?: string};
+
+  CourtForm: {groupId: string; editedCourt?: Court};
+  /** The dates and the time are the group's. */
+  BlockForm: {court: Court; today: string; startsOn: string; startTime: string};
+  BookingRules: {group: Group};
+};
 
 type TabRoutes = Record<TabName, NavigatorScreenParams<TabRootRoutes & BrowseRoutes> | undefined>;
 

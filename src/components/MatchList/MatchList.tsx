@@ -3,6 +3,7 @@ import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatMonth} from '@/i18n/dates';
 import {MatchCard} from '../MatchCard/MatchCard';
+import {PageFooter, type PageFooterProps} from '../PageFooter/PageFooter';
 import {ListContent} from '../Screen/ListContent';
 import {Text} from '../Text/Text';
 import {styles} from './styles';
@@ -15,7 +16,7 @@ interface MatchListProps {
   ownProfileId: string;
   scrollResetKey?: string;
   emptyState: ReactElement;
-  footer: ReactElement | null;
+  footer: PageFooterProps | null;
   onPressMatch: (matchId: string) => void;
   onEndReached: () => void;
   onRefresh: () => Promise<unknown>;
@@ -61,7 +62,7 @@ export function MatchList({
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
       getItemType={row => typeof row}
       ListEmptyComponent={emptyState}
-      ListFooterComponent={footer}
+      ListFooterComponent={footer && <PageFooter {...footer} />}
       onEndReached={onEndReached}
       onRefresh={onRefresh}
     />

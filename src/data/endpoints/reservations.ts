@@ -9,7 +9,7 @@ import {api} from '../api';
 
 const RESERVATION_TAGS = ['Reservation', 'Court', 'Group', 'Profile'] as const;
 
-const reservationsApi = api.injectEndpoints({
+export const reservationsApi = api.injectEndpoints({
   endpoints: build => ({
     getOwnReservations: build.query<List<Reservation>, void>({
       query: () => ({path: '/me/reservations'}),
@@ -41,10 +41,6 @@ const reservationsApi = api.injectEndpoints({
     }),
   }),
 });
-
-export const OFFLINE_RESERVATION_ENDPOINTS = {
-  getOwnReservations: reservationsApi.endpoints.getOwnReservations,
-};
 
 export const {
   useGetOwnReservationsQuery,

@@ -85,11 +85,6 @@ export const seasonsApi = api.injectEndpoints({
   }),
 });
 
-export const OFFLINE_SEASON_ENDPOINTS = {
-  getOpenFixtures: seasonsApi.endpoints.getOpenFixtures,
-  getOwnDivisions: seasonsApi.endpoints.getOwnDivisions,
-};
-
 export const {
   useGetSeasonsQuery,
   useGetSeasonQuery,

@@ -1,7 +1,7 @@
 import type {PlayerDetail, Statistics, StatisticsSummary} from '@tramline/domain';
 import {api} from '../api';
 
-const statisticsApi = api.injectEndpoints({
+export const statisticsApi = api.injectEndpoints({
   endpoints: build => ({
     getStatisticsSummary: build.query<StatisticsSummary, void>({
       query: () => ({path: '/me/statistics/summary'}),
@@ -17,10 +17,6 @@ const statisticsApi = api.injectEndpoints({
     }),
   }),
 });
-
-export const OFFLINE_STATISTICS_ENDPOINTS = {
-  getStatisticsSummary: statisticsApi.endpoints.getStatisticsSummary,
-};
 
 export const {useGetStatisticsSummaryQuery, useGetStatisticsQuery, useGetPlayerDetailQuery} =
   statisticsApi;

@@ -10,7 +10,7 @@ import {ListSkeleton} from '@/components/Skeleton/Skeleton';
 import {TopTabs} from '@/components/TopTabs/TopTabs';
 import {translate} from '@/i18n';
 import {AgendaTab} from '../agenda/AgendaTab';
-import {GROUP_TABS} from '../feature-routes/group';
+import {GROUP_TABS} from '../routes';
 import {OfflineBanner} from '../shared/OfflineBanner';
 import {QueryContent} from '../shared/QueryContent';
 import {MatchesTab} from './MatchesTab';

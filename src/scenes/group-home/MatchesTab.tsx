@@ -4,7 +4,6 @@ import type {ReactNode} from 'react';
 import {EmptyState} from '@/components/EmptyState/EmptyState';
 import {MatchListSkeleton} from '@/components/MatchCard/MatchListSkeleton';
 import {MatchList} from '@/components/MatchList/MatchList';
-import {PageFooter} from '@/components/PageFooter/PageFooter';
 import {useProfile} from '@/data/hooks';
 import {translate} from '@/i18n';
 import {QueryContent} from '../shared/QueryContent';
@@ -32,7 +31,7 @@ export function MatchesTab({group}: {group: Group}): ReactNode {
               action={{label: translate('groups.matches.log'), onPress: openMatchForm}}
             />
           }
-          footer={matches.footer && <PageFooter {...matches.footer} />}
+          footer={matches.footer}
           onPressMatch={openMatch}
           onEndReached={matches.loadNextPage}
           onRefresh={matches.refresh}

@@ -1,6 +1,5 @@
 import type {Group} from '@tramline/domain';
-import type {GroupTab} from '../feature-routes/group';
-import {useAppNavigation, useRouteParams} from '../routes';
+import {useAppNavigation, useRouteParams, type GroupTab} from '../routes';
 import type {QueryState} from '../shared/useQueryState';
 import {useGroupState} from './useGroupState';
 

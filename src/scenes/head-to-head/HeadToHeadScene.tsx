@@ -7,7 +7,6 @@ import {HeadToHeadCard} from '@/components/HeadToHeadCard/HeadToHeadCard';
 import {IconButton} from '@/components/IconButton/IconButton';
 import {MatchListSkeleton} from '@/components/MatchCard/MatchListSkeleton';
 import {MatchList} from '@/components/MatchList/MatchList';
-import {PageFooter} from '@/components/PageFooter/PageFooter';
 import {Screen, ScreenToolbar} from '@/components/Screen/Screen';
 import {translate} from '@/i18n';
 import {OfflineBanner} from '../shared/OfflineBanner';
@@ -36,7 +35,7 @@ export function HeadToHeadScene(): ReactNode {
         </ScreenToolbar>
       )}
       <QueryContent state={history} skeleton={<MatchListSkeleton />}>
-        {({matches, isComplete}) => (
+        {({matches}) => (
           <MatchList
             matches={matches}
             ownProfileId={ownPlayer.profileId}
@@ -50,11 +49,7 @@ export function HeadToHeadScene(): ReactNode {
                 action={{label: translate('statistics.logMatch'), onPress: viewModel.openMatchForm}}
               />
             }
-            footer={
-              isComplete ? null : (
-                <PageFooter message={history.pageMessage} onRetry={history.retryPage} />
-              )
-            }
+            footer={history.footer}
             onPressMatch={viewModel.openMatch}
             onEndReached={history.loadNextPage}
             onRefresh={history.refresh}

@@ -8,7 +8,6 @@ import {TabHeader} from '@/components/Header/Header';
 import {IconButton} from '@/components/IconButton/IconButton';
 import {MatchListSkeleton} from '@/components/MatchCard/MatchListSkeleton';
 import {MatchList} from '@/components/MatchList/MatchList';
-import {PageFooter} from '@/components/PageFooter/PageFooter';
 import {Screen, ScreenToolbar} from '@/components/Screen/Screen';
 import {SearchField} from '@/components/TextField/SearchField';
 import {translate} from '@/i18n';
@@ -75,17 +74,13 @@ export function MatchHistoryScene(): ReactNode {
       </ScreenToolbar>
       <OfflineBanner />
       <QueryContent state={history} skeleton={<MatchListSkeleton />}>
-        {({matches, isComplete}) => (
+        {({matches}) => (
           <MatchList
             matches={matches}
             ownProfileId={viewModel.profileId}
             scrollResetKey={viewModel.scrollResetKey}
             emptyState={emptyState}
-            footer={
-              isComplete ? null : (
-                <PageFooter message={history.pageMessage} onRetry={history.retryPage} />
-              )
-            }
+            footer={history.footer}
             onPressMatch={viewModel.openMatch}
             onEndReached={history.loadNextPage}
             onRefresh={history.refresh}

@@ -5,6 +5,7 @@ import {
   type MatchFilters,
 } from '@tramline/domain';
 import {useMemo} from 'react';
+import type {PageFooterProps} from '@/components/PageFooter/PageFooter';
 import {useGetMatchHistoryInfiniteQuery} from '@/data/endpoints/matches';
 import {
   useAppDispatch,
@@ -27,10 +28,9 @@ export interface MatchHistory {
 }
 
 export interface MatchHistoryState extends QueryState<MatchHistory> {
-  /** Why the next page is not loading. */
-  pageMessage: string | undefined;
+  /** Null once the list is complete. */
+  footer: PageFooterProps | null;
   loadNextPage: () => void;
-  retryPage: () => void;
 }
 
 /** The user's matches from the server, or else from the phone, with the queue applied. */
@@ -77,15 +77,18 @@ export function useMatchHistory(filters: MatchFilters): MatchHistoryState {
     ? translateError(state.error ?? {code: 'network'})
     : undefined;
 
+  const footer = {
+    message: isOnline ? onlineMessage : translate('history.endOfCache'),
+    onRetry: () => (pages ? query.fetchNextPage() : query.refetch()),
+  };
   return {
     ...state,
-    pageMessage: isOnline ? onlineMessage : translate('history.endOfCache'),
+    footer: history?.isComplete ? null : footer,
     loadNextPage() {
       if (query.hasNextPage && !query.isError) {
         query.fetchNextPage();
       }
     },
-    retryPage: () => (pages ? query.fetchNextPage() : query.refetch()),
     refresh: () =>
       Promise.all([dispatch(syncMatchQueue()), query.refetch({refetchCachedPages: false})]),
   };

@@ -1,6 +1,0 @@
-import type {Player} from '@tramline/domain';
-
-export type StatisticsBrowseRoutes = {
-  PlayerDetail: {groupId: string; profileId: string};
-  HeadToHead: {opponent: Player};
-};
