@@ -18,6 +18,7 @@ import {
   signIn,
   tapButton,
   tapOption,
+  waitUntilStored,
 } from './support/app';
 import {getMatchCards, logGuestMatch} from './support/matches';
 
@@ -76,6 +77,7 @@ test('the chosen theme outlasts a restart', async ({page}) => {
   await openSettings(page, await createTestUser());
   await tapOption(page, 'Light');
   await tapButton(page, 'Back');
+  await waitUntilStored(page, 'light');
 
   await page.reload();
 

@@ -1,6 +1,14 @@
 import {expect, test} from '@playwright/test';
 import {createActiveSeason} from '../dev/testing/seasonFixtures';
-import {getButton, getText, setOnline, signIn, tapButton, tapTab} from './support/app';
+import {
+  getButton,
+  getText,
+  setOnline,
+  signIn,
+  tapButton,
+  tapTab,
+  waitUntilStored,
+} from './support/app';
 import {pickScores} from './support/matches';
 import {expectStandings, openMyDivision} from './support/seasons';
 
@@ -36,7 +44,7 @@ test('the form offers the fixture after a cold start without signal', async ({pa
   const {tom, marta, fetchFixture} = await createActiveSeason();
   await signIn(page, tom);
   await expect(getText(page, 'Division 1 · 3 to play')).toBeVisible();
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('getOpenFixtures'));
+  await waitUntilStored(page, 'getOpenFixtures');
   await setOnline(page, false);
   await page.reload();
 

@@ -10,6 +10,7 @@ import {
   stallRequests,
   tapButton,
   tapTab,
+  waitUntilStored,
 } from './support/app';
 import {getMatchCards, logGuestMatch, pickScores} from './support/matches';
 
@@ -46,7 +47,15 @@ test('a waiting match survives a restart while offline', async ({page}) => {
 test('a cold start, picking a member and saving wait for no request', async ({page}) => {
   const user = await createTestUser();
   await createTestGroup(user, [await createTestUser({displayName: 'Tom Berg'})]);
-  await Promise.all([page.waitForResponse(/me\/players/), signIn(page, user)]);
+  await signIn(page, user);
+  for (const queryName of [
+    'getGroups',
+    'getSelectablePlayers',
+    'getRecentMatches',
+    'getStatisticsSummary',
+  ]) {
+    await waitUntilStored(page, queryName);
+  }
   await stallRequests(page, /\/api\//);
 
   await page.reload();

@@ -2,7 +2,16 @@ import {expect, test, type Page} from '@playwright/test';
 import {createConfirmedMatch, createTestClub} from '../dev/testing/levelFixtures';
 import {createPendingMatch, createTestMatch, parseSets} from '../dev/testing/matchFixtures';
 import {createTestUser} from '../dev/testing/testUser';
-import {getButton, getText, setOnline, signIn, tapButton, tapOption, tapTab} from './support/app';
+import {
+  getButton,
+  getText,
+  setOnline,
+  signIn,
+  tapButton,
+  tapOption,
+  tapTab,
+  waitUntilStored,
+} from './support/app';
 
 function getTile(page: Page, name: string) {
   return page.getByRole('group', {name, exact: true});
@@ -51,7 +60,8 @@ test("a cold start without signal shows Home's figures", async ({page}) => {
   const user = await createTestUser();
   await createTestMatch(user);
   await signIn(page, user);
-  await page.waitForFunction(`JSON.stringify(localStorage).includes('getStatisticsSummary')`);
+  await waitUntilStored(page, 'getRecentMatches');
+  await waitUntilStored(page, 'getStatisticsSummary');
   await setOnline(page, false);
 
   await page.reload();

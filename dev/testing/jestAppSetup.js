@@ -1,4 +1,4 @@
-/* global beforeEach, jest */
+/* global afterAll, beforeEach, jest */
 require('react-native-reanimated').setUpTests();
 // Scenes wait for a real backend, which shares the processor with the other test workers.
 require('@testing-library/react-native').configure({asyncUtilTimeout: 20_000});
@@ -21,3 +21,6 @@ beforeEach(() => {
 beforeEach(() => {
   require('react-native').Linking.getInitialURL.mockResolvedValue(null);
 });
+
+// A closing sheet sets a 200 ms timer that outlives it, and that throws once Jest has torn down.
+afterAll(() => require('node:timers/promises').setTimeout(250));

@@ -61,6 +61,11 @@ export async function signIn(page: Page, credentials: Credentials) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 
+/** The app writes its cache a moment after it shows the data. */
+export function waitUntilStored(page: Page, text: string) {
+  return page.waitForFunction(`JSON.stringify(localStorage).includes('${text}')`);
+}
+
 /** The app's own files still load while offline, as they do on a phone. */
 export async function setOnline(page: Page, isOnline: boolean) {
   await page.route(
