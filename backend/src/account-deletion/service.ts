@@ -19,11 +19,11 @@ export async function eraseAccount(
 
   const now = context.clock.getNow();
   await context.database.runTransaction(async transaction => {
-    // Other writers lock in the same order: groups and seasons, then matches, profiles, then accounts.
+    // Other writers lock in the same order: groups and seasons, matches, accounts, profiles.
     await endAllMemberships(transaction, profileId, now);
     await clearDisputeReasons(transaction, profileId);
+    await deleteAccount(transaction, profileId);
     await anonymizeProfile(transaction, profileId, now);
     await deletePhoto(transaction, profileId);
-    await deleteAccount(transaction, profileId);
   });
 }

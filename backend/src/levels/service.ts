@@ -47,18 +47,12 @@ export function acquireLevelLock(transaction: Queryable): Promise<void> {
   return acquireLock(transaction, 'levels');
 }
 
-/** Must be called before the match's rows are written. */
-export async function lockLevels(transaction: Queryable, change: MatchChange): Promise<void> {
-  if (affectsLevels(change)) {
-    await acquireLevelLock(transaction);
-  }
-}
-
-/** Must be called after the match's rows are written. */
+/** The match's rows must be stored: call this after they are written, or before they are deleted. */
 export async function replayLevels(transaction: Queryable, change: MatchChange): Promise<void> {
   if (!affectsLevels(change)) {
     return;
   }
+  await acquireLevelLock(transaction);
   const {before, after} = change;
   const orderKeys: MatchOrderKey[] = [];
   const profileIds: string[] = [];

@@ -1,5 +1,5 @@
 import type {Queryable} from '../database/database';
-import {lockLevels, replayLevels} from '../levels/service';
+import {replayLevels} from '../levels/service';
 import {insertNotifications} from '../notifications/queries';
 import {applyFixtureChange} from '../seasons/fixtureMatchService';
 import type {MatchChange} from './matchChange';
@@ -11,8 +11,13 @@ export async function applyMatchChange(transaction: Queryable, change: MatchChan
   const {before, after, actorId, now} = change;
   const {id, groupId} = (after ?? before)!;
   await applyFixtureChange(transaction, change);
-  await lockLevels(transaction, change);
-  await (after ? upsertMatch(transaction, after) : deleteMatch(transaction, id));
-  await replayLevels(transaction, change);
+  if (after) {
+    await upsertMatch(transaction, after);
+  }
   await insertNotifications(transaction, {actorId, groupId, now}, buildMatchNotifications(change));
+  // As late as possible, since every other rated match waits for the replay's lock until the commit.
+  await replayLevels(transaction, change);
+  if (!after) {
+    await deleteMatch(transaction, id);
+  }
 }
