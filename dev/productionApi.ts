@@ -2,7 +2,11 @@ import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {createServer, type AddressInfo} from 'node:net';
 import path from 'node:path';
+import backendPackage from '../backend/package.json';
 import {LOOPBACK_HTTP_CONFIG} from './context';
+
+/** Those of `npm run backend`. npm itself would not pass signals on. */
+const NODE_ARGUMENTS = backendPackage.scripts.start.split(' ').slice(1);
 
 export interface ProductionApi {
   url: string;
@@ -24,7 +28,7 @@ export async function spawnProductionApi(settings: Record<string, string>): Prom
   const entries = Object.entries({...DEFAULT_SETTINGS, SMTP_URL: smtpUrl, ...settings}).map(
     ([name, value]) => [name, String(value)],
   );
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
     cwd: path.join(__dirname, '../backend'),
     env: {...process.env, ...Object.fromEntries(entries)},
     stdio: ['ignore', 'pipe', 'inherit'],
