@@ -4,6 +4,14 @@ import type {SeedPlayer} from './players';
 
 const UNREAD_COUNT = 2;
 
+/** The inbox is ordered by id, and each part of the seed goes through the year anew. */
+export async function renumberNotifications({database}: Context): Promise<void> {
+  await database.query(
+    `WITH deleted AS (DELETE FROM notifications RETURNING *)
+     INSERT INTO notifications OVERRIDING USER VALUE SELECT * FROM deleted ORDER BY created_at, id`,
+  );
+}
+
 export async function markOldNotificationsRead(
   context: Context,
   players: SeedPlayer[],

@@ -3,7 +3,7 @@ import {seedCommunity} from './community';
 import {seedCourts} from './courts';
 import {seedGroup} from './groups';
 import {seedMatchHistory} from './matches';
-import {markOldNotificationsRead} from './notifications';
+import {markOldNotificationsRead, renumberNotifications} from './notifications';
 import {seedPlayers} from './players';
 import {seedSeasons} from './seasons';
 import {rewindContext} from './time';
@@ -22,5 +22,6 @@ export async function seedDatabase(context: Context): Promise<void> {
   await seedCommunity(context, club);
   await seedSeasons(context, club);
   await seedCourts(context, club);
+  await renumberNotifications(context);
   await markOldNotificationsRead(context, players);
 }
