@@ -21,7 +21,7 @@ export const history = {
   closeSearch: 'Close search',
   searchLabel: 'Search by player name',
   emptyTitle: 'No matches yet',
-  emptyMessage: 'Add a score in a few taps. It works without signal too.',
+  emptyMessage: 'Add a score in a few taps.\nIt works without signal too.',
   logFirstMatch: 'Log your first match',
   noResultsTitle: 'No matches found',
   noResultsMessage: 'Try another name or fewer filters.',

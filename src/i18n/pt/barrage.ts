@@ -35,7 +35,7 @@ export const barrage: typeof en.barrage = {
   toPlay: '%{count} a jogar',
   allPlayed: 'Nada a jogar',
   position: '%{position} na Divisão %{rank}',
-  ownPosition: 'Você está em %{position} na Divisão %{rank}',
+  ownPosition: 'Você é %{position} na Divisão\u00a0%{rank}',
   ownDivision: 'Você joga na Divisão %{rank}',
   withdrawn: 'Desistiu',
   offline: 'Você está offline. Dá para lançar um placar, mas reservar exige conexão.',

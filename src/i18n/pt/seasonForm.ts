@@ -2,7 +2,7 @@ import type * as en from '../en/seasonForm';
 
 export const seasonForm: typeof en.seasonForm = {
   newTitle: 'Nova temporada',
-  editTitle: 'Rascunho de temporada',
+  editTitle: 'Editar rascunho',
   stepCount: 'Etapa %{step} de %{stepCount}',
   steps: {
     settings: 'Ajustes',

@@ -1,14 +1,13 @@
 import {NOTIFICATION_CATEGORIES, type NotificationCategory} from '@tramline/domain';
 import type {LucideIcon} from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import List from 'lucide-react-native/icons/list';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactNode} from 'react';
 import {IconTile} from '@/components/IconTile/IconTile';
 import {ListGroup} from '@/components/ListGroup/ListGroup';
-import {ListRow} from '@/components/ListRow/ListRow';
+import {RetryCard} from '@/components/RetryCard/RetryCard';
 import {SectionHeader} from '@/components/SectionHeader/SectionHeader';
 import {ListSkeleton} from '@/components/Skeleton/Skeleton';
 import {SwitchRow} from '@/components/SwitchRow/SwitchRow';
@@ -18,7 +17,7 @@ import {
   useUpdateNotificationSettingsMutation,
 } from '@/data/endpoints/notifications';
 import {useIsOnline} from '@/data/hooks';
-import {translate, translateError} from '@/i18n';
+import {translate} from '@/i18n';
 import {useQueryState} from '../shared/useQueryState';
 import {useSubmit} from '../shared/useSubmit';
 
@@ -54,30 +53,20 @@ export function NotificationSection(): ReactNode {
   const {data: settings, error, refresh} = useQueryState(useGetNotificationSettingsQuery());
   return (
     <>
-      <SectionHeader
-        title={translate('settings.notifications.title')}
-        action={
-          error && !settings ? {label: translate('common.retry'), onPress: refresh} : undefined
-        }
-      />
+      <SectionHeader title={translate('settings.notifications.title')} />
       {!settings && !error && <ListSkeleton rowCount={NOTIFICATION_CATEGORIES.length} />}
-      <ListGroup>
-        {settings &&
-          NOTIFICATION_CATEGORIES.map(category => (
-            <CategorySwitch key={category} category={category} isOn={settings[category]} />
-          ))}
-        {!settings && error && (
-          <ListRow
-            leading={<IconTile icon={CloudOff} />}
-            title={translate('common.loadFailed')}
-            subtitle={translateError(error)}
-          />
-        )}
-      </ListGroup>
+      {!settings && error && <RetryCard error={error} onRetry={refresh} />}
       {settings && (
-        <Text variant="caption" color="textMuted">
-          {translate('settings.notifications.hint')}
-        </Text>
+        <>
+          <ListGroup>
+            {NOTIFICATION_CATEGORIES.map(category => (
+              <CategorySwitch key={category} category={category} isOn={settings[category]} />
+            ))}
+          </ListGroup>
+          <Text variant="caption" color="textMuted">
+            {translate('settings.notifications.hint')}
+          </Text>
+        </>
       )}
     </>
   );

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import {useGetMatchesToConfirmQuery} from '@/data/endpoints/confirmation';
 import {useOfflineData, useProfile} from '@/data/hooks';
 import {translate} from '@/i18n';
+import {preventScoreBreaks} from '@/i18n/matchText';
 import {useOpenMatch} from '../../shared/useOpenMatch';
 import {useRefreshOnFocus} from '../../shared/useRefreshOnFocus';
 import type {Shortcut} from './types';
@@ -22,7 +23,7 @@ export function useConfirmationShortcut(): Shortcut | null {
     title: translate('confirmation.resultsToConfirm', {count: matches.length}),
     subtitle: translate('confirmation.loggedScore', {
       name: getAuthor(match).displayName,
-      score: formatScore(match, findProfileSide(match, profileId)!),
+      score: preventScoreBreaks(formatScore(match, findProfileSide(match, profileId)!)),
     }),
     onPress: () => openMatch(match.id),
   };
