@@ -2,6 +2,7 @@ import {expect, test} from '@playwright/test';
 import {createTestGroup} from '../dev/testing/groupFixtures';
 import {buildPlayers, createTestMatch, parseSets} from '../dev/testing/matchFixtures';
 import {createTestUser} from '../dev/testing/testUser';
+import {preventScoreBreaks} from '../src/i18n/lineBreaks';
 import {
   fillCredentials,
   getButton,
@@ -44,7 +45,9 @@ test('a set of 6–5 is flagged and blocks saving', async ({page}) => {
   await page.keyboard.type('65', {delay: 50});
   await tapButton(page, 'Save match');
 
-  await expect(page.getByRole('alert')).toHaveText("Set 2 can't end 6–5. Was it 7–5 or 7–6?");
+  await expect(page.getByRole('alert')).toHaveText(
+    preventScoreBreaks("Set 2 can't end 6–5. Was it 7–5 or 7–6?"),
+  );
   expect((await user.get('/matches')).body.items).toEqual([]);
 });
 

@@ -48,8 +48,3 @@ export function describeMatch(match: Match, firstSide: Side): string {
   });
   return match.retiredSide ? `${sentence} ${translate('match.byRetirement')}` : sentence;
 }
-
-/** Keeps a set such as 6–4 on one line, with a word joiner after its dash. */
-export function preventScoreBreaks(text: string): string {
-  return text.replaceAll('–', '–\u2060');
-}

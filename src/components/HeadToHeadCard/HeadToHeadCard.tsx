@@ -40,9 +40,9 @@ export function HeadToHeadCard({ownPlayer, headToHead, onPress}: HeadToHeadCardP
             {translate('statistics.headToHead.you')}
           </Text>
         </Row>
-        <Text variant="title">
+        <Text variant="title" allowFontScaling={false}>
           {wins}{' '}
-          <Text variant="title" color="textMuted">
+          <Text variant="title" allowFontScaling={false} color="textMuted">
             –
           </Text>{' '}
           {losses}

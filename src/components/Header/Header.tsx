@@ -4,7 +4,7 @@ import {Children, type PropsWithChildren, type ReactNode} from 'react';
 import {translate} from '@/i18n';
 import {IconButton} from '../IconButton/IconButton';
 import {Row} from '../Layout/Layout';
-import {Text} from '../Text/Text';
+import {Text, type TextProps} from '../Text/Text';
 import {styles} from './styles';
 
 interface TabHeaderProps extends PropsWithChildren {
@@ -15,6 +15,19 @@ interface HeaderProps extends TabHeaderProps {
   onBack: () => void;
   /** A form closes with a cross; a browsing screen goes back with a chevron. */
   isForm?: boolean;
+}
+
+/** As in the platforms' own bars, the title keeps its size, since the actions leave it no room to grow. */
+function HeaderTitle(props: TextProps): ReactNode {
+  return (
+    <Text
+      role="heading"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={styles.title}
+      {...props}
+    />
+  );
 }
 
 export function HeaderBar({children}: PropsWithChildren): ReactNode {
@@ -29,9 +42,7 @@ export function HeaderBar({children}: PropsWithChildren): ReactNode {
 export function TabHeader({title, children}: TabHeaderProps): ReactNode {
   return (
     <HeaderBar>
-      <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
-        {title}
-      </Text>
+      <HeaderTitle variant="title">{title}</HeaderTitle>
       {children}
     </HeaderBar>
   );
@@ -50,9 +61,9 @@ export function Header({title, onBack, isForm, children}: HeaderProps): ReactNod
           onPress={onBack}
         />
       </Row>
-      <Text role="heading" variant="heading" numberOfLines={1} isCentered style={styles.title}>
+      <HeaderTitle variant="heading" isCentered>
         {title}
-      </Text>
+      </HeaderTitle>
       <Row style={[sideStyle, styles.actions]}>{children}</Row>
     </HeaderBar>
   );

@@ -76,13 +76,17 @@ export function Scoreboard({match, firstSide, isOnCourt}: ScoreboardProps): Reac
               setWinners[setIndex] === side ? appearance.wonSetColor : appearance.mutedColor;
             return (
               <View key={side} style={[styles.cell, rowStyle]}>
-                <Text variant={appearance.scoreVariant} color={color}>
+                <Text
+                  variant={appearance.scoreVariant}
+                  color={color}
+                  maxFontSizeMultiplier={appearance.maxScoreScale}>
                   {value}
                 </Text>
                 {superscript !== null && (
                   <Text
                     variant={appearance.superscriptVariant}
                     color={color}
+                    maxFontSizeMultiplier={appearance.maxScoreScale}
                     style={styles.superscript}>
                     {superscript}
                   </Text>

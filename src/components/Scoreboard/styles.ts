@@ -7,6 +7,8 @@ const CARD = {
   nameLineCount: 1,
   scoreVariant: 'score',
   superscriptVariant: 'small',
+  // Scores never truncate, so whatever width they gain from large text, the names lose.
+  maxScoreScale: 1.15,
   winnerColor: 'text',
   wonSetColor: 'text',
   mutedColor: 'textMuted',
@@ -28,6 +30,7 @@ const COURT = {
   avatarSizes: {singles: 40, doubles: 30},
   scoreVariant: 'title',
   superscriptVariant: 'label',
+  maxScoreScale: 1,
 } as const;
 
 export const APPEARANCES = {card: CARD, compactCourt: COMPACT_COURT, court: COURT};

@@ -3,7 +3,7 @@ import {Text as NativeText, type TextProps as NativeTextProps} from 'react-nativ
 import {MAX_FONT_SCALE, TYPOGRAPHY, useTheme, type ColorName, type TextVariant} from '@/theme';
 import {styles} from './styles';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

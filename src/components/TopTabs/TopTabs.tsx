@@ -1,14 +1,23 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import type {OptionProps} from '../OptionList/OptionList';
 import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
 import {useStyles} from './styles';
 
+/** The tabs share the width, and scroll when large text makes them wider than the screen. */
 export function TopTabs<Value>({label, options, value, onChange}: OptionProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.bar}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      aria-label={label}
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.bar}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -18,13 +27,13 @@ export function TopTabs<Value>({label, options, value, onChange}: OptionProps<Va
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.tab}>
-            <Text variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'} numberOfLines={1}>
+            <Text variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'}>
               {option.label}
             </Text>
             {isSelected && <View style={styles.indicator} />}
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }

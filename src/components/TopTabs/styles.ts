@@ -1,10 +1,11 @@
-import {createStylesHook, RADIUS, SIZE} from '@/theme';
+import {createStylesHook, RADIUS, SIZE, SPACING} from '@/theme';
 
 export const useStyles = createStylesHook(({colors}) => ({
-  bar: {flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border},
+  scrollView: {flexGrow: 0, flexShrink: 0},
+  bar: {flexGrow: 1, borderBottomWidth: 1, borderColor: colors.border},
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
+    paddingHorizontal: SPACING.xs,
     minHeight: SIZE.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

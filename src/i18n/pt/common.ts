@@ -10,7 +10,7 @@ export const common: typeof en.common = {
   delete: 'Excluir',
   done: 'Concluir',
   share: 'Compartilhar',
-  retry: 'Tentar de novo',
+  retry: 'Repetir',
   seeAll: 'Ver tudo',
   goBack: 'Voltar',
   loading: 'Carregando',

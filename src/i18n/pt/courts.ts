@@ -104,7 +104,7 @@ export const courts: typeof en.courts = {
       unit: 'Por pessoa',
     },
     cancelCutoffHours: {
-      title: 'Cancelamento',
+      title: 'Prazo para cancelar',
       unit: 'Horas antes do início',
     },
     maxAdvanceDays: {

@@ -7,9 +7,9 @@ export const match: typeof en.match = {
     doubles: 'Duplas',
   },
   scoring: {
-    bo3: 'Melhor\u00a0de\u00a03',
+    bo3: 'Melhor de 3',
     bo3_mtb: 'Super tie-break',
-    bo5: 'Melhor\u00a0de\u00a05',
+    bo5: 'Melhor de 5',
     pro8: 'Set pró',
   },
   result: {

@@ -4,7 +4,7 @@ export const statistics: typeof en.statistics = {
   title: 'Estatísticas',
   emptyTitle: 'Ainda sem estatísticas',
   emptyMessage: 'As partidas confirmadas mostram aqui o que você faz bem e o que treinar.',
-  logMatch: 'Registrar uma partida',
+  logMatch: 'Registrar partida',
   winRate: '% vitórias',
   wins: 'Vitórias',
   losses: 'Derrotas',

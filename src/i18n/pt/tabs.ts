@@ -3,7 +3,7 @@ import type * as en from '../en/tabs';
 export const tabs: typeof en.tabs = {
   home: 'Início',
   matches: 'Partidas',
-  statistics: 'Números',
+  statistics: 'Análise',
   groups: 'Grupos',
   match: 'Partida',
   addMatch: 'Adicionar partida',

@@ -12,7 +12,7 @@ import {Text} from '@/components/Text/Text';
 import {Touchable} from '@/components/Touchable/Touchable';
 import {translate} from '@/i18n';
 import {formatLocalInstant} from '@/i18n/dates';
-import {preventScoreBreaks} from '@/i18n/matchText';
+import {preventScoreBreaks} from '@/i18n/lineBreaks';
 import {SIZE} from '@/theme';
 import {describeNotification} from './describeNotification';
 import {useStyles} from './styles';

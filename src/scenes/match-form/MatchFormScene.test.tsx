@@ -2,7 +2,7 @@ import {createTestMatch} from '@dev/testing/matchFixtures';
 import {pressControl, renderSignedInApp} from '@dev/testing/renderApp';
 import {createTestUser} from '@dev/testing/testUser';
 import {screen} from '@testing-library/react-native';
-import {preventScoreBreaks} from '@/i18n/matchText';
+import {preventScoreBreaks} from '@/i18n/lineBreaks';
 
 let phone;
 

@@ -5,6 +5,7 @@ import {Button} from '@/components/Button/Button';
 import {Header} from '@/components/Header/Header';
 import {FormScreen} from '@/components/Screen/FormScreen';
 import {translate, translateError} from '@/i18n';
+import {preventScoreBreaks} from '@/i18n/lineBreaks';
 import {DiscardSheet} from '../shared/DiscardSheet';
 import {FixtureLinkRow} from './FixtureLinkRow';
 import {PlayerSheet} from './lineup/PlayerSheet';
@@ -42,7 +43,7 @@ export function MatchFormScene(): ReactNode {
       <MatchOptions viewModel={viewModel} />
       <ScoreGrid viewModel={viewModel} />
       {errorMessages.length > 0 && (
-        <Banner tone="danger" icon={CircleAlert} message={errorMessages} />
+        <Banner tone="danger" icon={CircleAlert} message={errorMessages.map(preventScoreBreaks)} />
       )}
       <RecentPlayers entry={lineupEntry} />
       {cursor && <ScorePicker entry={scoreEntry} cursor={cursor} />}

@@ -17,7 +17,8 @@ import {LevelChangeBadge} from '@/components/LevelChangeBadge/LevelChangeBadge';
 import {Text} from '@/components/Text/Text';
 import type {MatchToSave} from '@/data/match-queue/enqueue';
 import {translate} from '@/i18n';
-import {formatFirstNames, preventScoreBreaks} from '@/i18n/matchText';
+import {preventScoreBreaks} from '@/i18n/lineBreaks';
+import {formatFirstNames} from '@/i18n/matchText';
 import {describeLevelChange, formatLevelTransition} from '@/i18n/numbers';
 import {useLevelPrediction, type LevelPrediction} from '../shared/useLevelPrediction';
 

@@ -2,15 +2,17 @@ import type {Side} from '@tramline/domain';
 import Flag from 'lucide-react-native/icons/flag';
 import type {ReactNode} from 'react';
 import {Button} from '@/components/Button/Button';
-import {Column, Row} from '@/components/Layout/Layout';
+import {Row} from '@/components/Layout/Layout';
 import type {Option} from '@/components/OptionList/OptionList';
 import {OptionSheet} from '@/components/Sheet/OptionSheet';
 import {useSheet} from '@/components/Sheet/useSheet';
 import {Text} from '@/components/Text/Text';
 import {translate} from '@/i18n';
 import type {ScoreEntry} from './score/useScoreEntry';
+import {useStyles} from './styles';
 
 export function RetirementRow({entry}: {entry: ScoreEntry}): ReactNode {
+  const styles = useStyles();
   const sheet = useSheet();
   const {retiredSide} = entry.draft;
   const options: Option<Side | null>[] = [
@@ -21,12 +23,10 @@ export function RetirementRow({entry}: {entry: ScoreEntry}): ReactNode {
   const selectedOption = options.find(option => retiredSide && option.value === retiredSide);
 
   return (
-    <Row>
-      <Column isFlexible>
-        <Text variant="caption" color="textMuted">
-          {translate(retiredSide ? 'matchForm.retirementHint' : 'matchForm.typeHint')}
-        </Text>
-      </Column>
+    <Row style={styles.retirement}>
+      <Text variant="caption" color="textMuted">
+        {translate(retiredSide ? 'matchForm.retirementHint' : 'matchForm.typeHint')}
+      </Text>
       <Button
         variant="link"
         size="small"

@@ -7,4 +7,5 @@ export const useStyles = createStylesHook(({colors}) => ({
   inlineSide: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   stackedSide: {gap: SPACING.xs},
   dividedSide: {paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.border},
+  retirement: {flexWrap: 'wrap', justifyContent: 'space-between'},
 }));

@@ -9,14 +9,16 @@ import {Text} from '@/components/Text/Text';
 import {translate} from '@/i18n';
 import {formatLevel} from '@/i18n/numbers';
 import {formatDivision} from '@/i18n/seasonText';
+import {useIsCompactWidth} from '../shared/useIsCompactWidth';
 import {styles} from './styles';
 
 export function PlayerCard({player}: {player: PlayerDetail}): ReactNode {
   const {displayName, hand, currentDivision, level} = player;
+  const isCompactWidth = useIsCompactWidth();
   return (
     <CourtCard accessible>
       <Row gap="md">
-        <Avatar player={player} size={60} />
+        <Avatar player={player} size={isCompactWidth ? 40 : 60} />
         <Column isFlexible>
           <Text role="heading" variant="heading" color="onCourt" numberOfLines={3}>
             {displayName}
@@ -33,7 +35,7 @@ export function PlayerCard({player}: {player: PlayerDetail}): ReactNode {
           </Row>
         </Column>
         <Column>
-          <Text variant="title" color="onCourt">
+          <Text variant="title" color="onCourt" allowFontScaling={false}>
             {formatLevel(level)}
           </Text>
           <Text variant="overline" color="onCourtMuted" isCentered>

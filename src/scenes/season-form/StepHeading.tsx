@@ -41,7 +41,7 @@ export function StepHeading({step, children}: PropsWithChildren<StepNameProps>):
             stepCount: STEPS.length,
           })}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={1} allowFontScaling={false}>
           {translate(`seasonForm.steps.${step}`)}
         </Text>
       </Column>

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import {useGetMatchesToConfirmQuery} from '@/data/endpoints/confirmation';
 import {useOfflineData, useProfile} from '@/data/hooks';
 import {translate} from '@/i18n';
-import {preventScoreBreaks} from '@/i18n/matchText';
+import {preventScoreBreaks} from '@/i18n/lineBreaks';
 import {useOpenMatch} from '../../shared/useOpenMatch';
 import {useRefreshOnFocus} from '../../shared/useRefreshOnFocus';
 import type {Shortcut} from './types';

@@ -56,7 +56,7 @@ export function ReviewFooter({
                 label={translate('confirmation.dispute')}
                 isDisabled={!isOnline}
                 onPress={disputeSheet.open}
-                style={styles.action}
+                style={styles.dispute}
               />
             )}
             {canConfirm && (
@@ -66,7 +66,7 @@ export function ReviewFooter({
                 isDisabled={!isOnline}
                 isLoading={confirmation.isSubmitting}
                 onPress={confirmation.submit}
-                style={styles.mainAction}
+                style={styles.confirm}
               />
             )}
           </Row>

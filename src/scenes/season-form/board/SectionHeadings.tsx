@@ -22,7 +22,7 @@ function Heading({
   return (
     <Row style={styles.heading}>
       <Column isFlexible>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant="heading" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
       </Column>
