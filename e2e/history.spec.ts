@@ -78,3 +78,19 @@ test('a failed page offers Retry in place', async ({page}) => {
 
   await expect(getCard(page, 130)).toBeVisible();
 });
+
+test('reaching the end during a refresh loads the next page after it', async ({page}) => {
+  await openLongHistory(page);
+  const firstPagePath = /matches\?limit=20$/;
+  const stalledRoutes = [];
+  await page.route(firstPagePath, route => stalledRoutes.push(route));
+  await expect(async () => {
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    expect(stalledRoutes).toHaveLength(1);
+  }).toPass();
+  await scrollUntilVisible(page, page.getByRole('progressbar', {name: 'Loading more'}));
+
+  await stalledRoutes[0].continue();
+
+  await expect(getCard(page, 130)).toBeVisible();
+});

@@ -18,6 +18,7 @@ import {mergeQueue} from '@/data/match-queue/mergeQueue';
 import {selectOwnEntries} from '@/data/match-queue/selectors';
 import {syncMatchQueue} from '@/data/match-queue/syncMatchQueue';
 import {translate, translateError} from '@/i18n';
+import {useLoadNextPage} from './useLoadNextPage';
 import {useQueryState, type QueryState} from './useQueryState';
 
 export interface MatchHistory {
@@ -84,11 +85,7 @@ export function useMatchHistory(filters: MatchFilters): MatchHistoryState {
   return {
     ...state,
     footer: history?.isComplete ? null : footer,
-    loadNextPage() {
-      if (query.hasNextPage && !query.isError) {
-        query.fetchNextPage();
-      }
-    },
+    loadNextPage: useLoadNextPage(query),
     refresh: () =>
       Promise.all([dispatch(syncMatchQueue()), query.refetch({refetchCachedPages: false})]),
   };

@@ -3,12 +3,11 @@ import {useMemo} from 'react';
 import type {PageFooterProps} from '@/components/PageFooter/PageFooter';
 import {convertToRequestError} from '@/data/api';
 import {translateError} from '@/i18n';
+import {useLoadNextPage, type PagedQuery} from './useLoadNextPage';
 import {useQueryState, type QueryResult, type QueryState} from './useQueryState';
 
-interface InfiniteQueryResult<Item> extends QueryResult<{pages: Page<Item>[]}> {
-  hasNextPage: boolean;
+interface InfiniteQueryResult<Item> extends QueryResult<{pages: Page<Item>[]}>, PagedQuery {
   isFetchNextPageError: boolean;
-  fetchNextPage: () => unknown;
 }
 
 export interface PagedList<Item> extends QueryState<Item[]> {
@@ -30,10 +29,6 @@ export function usePagedList<Item>(query: InfiniteQueryResult<Item>): PagedList<
       error: isFetchNextPageError ? undefined : error,
     }),
     footer: hasNextPage ? {message, onRetry: fetchNextPage} : null,
-    loadNextPage() {
-      if (hasNextPage && !error) {
-        fetchNextPage();
-      }
-    },
+    loadNextPage: useLoadNextPage(query),
   };
 }
