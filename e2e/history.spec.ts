@@ -4,14 +4,20 @@ import {createTestUser} from '../dev/testing/testUser';
 import {failRequests, getButton, signIn, tapButton, tapOption, tapTab} from './support/app';
 import {getMatchCards, logGuestMatch} from './support/matches';
 
-/** Opens a history of 150 matches. The newest is against "Guest 150"; the even ones are wins. */
-async function openLongHistory(page) {
+const FIRST_PAGE_PATH = /matches\?limit=20$/;
+
+/** Has more matches than the phone caches. The newest is against "Guest 250"; the even ones are wins. */
+async function createUserWithLongHistory() {
   const user = await createTestUser();
-  for (let number = 1; number <= 150; number++) {
+  for (let number = 1; number <= 250; number++) {
     const sets = parseSets(number % 2 === 0 ? '6-4 6-3' : '4-6 3-6');
     await createTestMatch(user, {players: buildPlayers(user, `Guest ${number}`), sets});
   }
-  await signIn(page, user);
+  return user;
+}
+
+async function openLongHistory(page) {
+  await signIn(page, await createUserWithLongHistory());
   await tapTab(page, 'Matches');
 }
 
@@ -19,10 +25,10 @@ function getCard(page, guestNumber) {
   return getButton(page, new RegExp(`Guest ${guestNumber} `));
 }
 
-function scrollUntilVisible(page, locator) {
+function scrollUntilVisible(page, locator, stepPixels = 500) {
   return expect(async () => {
     await page.mouse.move(200, 500);
-    await page.mouse.wheel(0, 500);
+    await page.mouse.wheel(0, stepPixels);
     await expect(locator).toBeInViewport({ratio: 1, timeout: 200});
   }).toPass({intervals: [0]});
 }
@@ -53,19 +59,19 @@ test('a changed filter shows its count, then its first row', async ({page}) => {
 
   await tapButton(page, 'Filter matches');
   await tapOption(page, 'Losses');
-  await tapButton(page, 'Show 75 matches');
+  await tapButton(page, 'Show 125 matches');
 
-  await expect(getCard(page, 149)).toBeInViewport();
+  await expect(getCard(page, 249)).toBeInViewport();
 });
 
 test('a new match returns the list to its first row', async ({page}) => {
   await openLongHistory(page);
   await scrollUntilVisible(page, getCard(page, 1));
 
-  await logGuestMatch(page, 'Guest 151', '6–0', '6–0');
+  await logGuestMatch(page, 'Guest 251', '6–0', '6–0');
   await tapButton(page, 'Back');
 
-  await expect(getCard(page, 151)).toBeInViewport();
+  await expect(getCard(page, 251)).toBeInViewport();
 });
 
 test('a failed page offers Retry in place', async ({page}) => {
@@ -76,21 +82,36 @@ test('a failed page offers Retry in place', async ({page}) => {
 
   await tapButton(page, 'Retry');
 
-  await expect(getCard(page, 130)).toBeVisible();
+  await expect(getCard(page, 50)).toBeVisible();
 });
 
 test('reaching the end during a refresh loads the next page after it', async ({page}) => {
   await openLongHistory(page);
-  const firstPagePath = /matches\?limit=20$/;
   const stalledRoutes = [];
-  await page.route(firstPagePath, route => stalledRoutes.push(route));
+  await page.route(FIRST_PAGE_PATH, route => stalledRoutes.push(route));
   await expect(async () => {
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     expect(stalledRoutes).toHaveLength(1);
   }).toPass();
-  await scrollUntilVisible(page, page.getByRole('progressbar', {name: 'Loading more'}));
+  // Large steps reach the end before the stalled request times out.
+  await scrollUntilVisible(page, page.getByRole('progressbar', {name: 'Loading more'}), 30_000);
 
   await stalledRoutes[0].continue();
 
-  await expect(getCard(page, 130)).toBeVisible();
+  await expect(getCard(page, 50)).toBeVisible();
+});
+
+test('a slow first page leaves a scrolled list in place', async ({page}) => {
+  await signIn(page, await createUserWithLongHistory());
+  const stalledRoutes = [];
+  await page.route(FIRST_PAGE_PATH, route => stalledRoutes.push(route));
+  await tapTab(page, 'Matches');
+  await scrollUntilVisible(page, getCard(page, 220));
+
+  await stalledRoutes[0].continue();
+  // The count comes with the first page.
+  await tapButton(page, 'Filter matches');
+  await tapButton(page, 'Show 250 matches');
+
+  await expect(getCard(page, 220)).toBeInViewport();
 });

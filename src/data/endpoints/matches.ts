@@ -8,15 +8,9 @@ import {
   type SelectablePlayer,
 } from '@tramline/domain';
 import {api, CURSOR_PAGINATION, type Cursor} from '../api';
+import type {MatchWindow} from '../matchWindow';
 
 const RECENT_MATCH_COUNT = 200;
-
-/** The newest matches of a list, without gaps. */
-export interface MatchWindow {
-  items: Match[];
-  /** Whether the list has no older match. */
-  isComplete: boolean;
-}
 
 export const matchesApi = api.injectEndpoints({
   endpoints: build => ({

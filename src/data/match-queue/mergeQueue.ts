@@ -1,5 +1,5 @@
 import {compareNewestFirst, type DisplayedMatch, type Match} from '@tramline/domain';
-import type {MatchWindow} from '../endpoints/matches';
+import type {MatchWindow} from '../matchWindow';
 import {MIN_LOCAL_ARRIVAL_ORDER} from './enqueue';
 import type {QueueEntry} from './matchQueueSlice';
 

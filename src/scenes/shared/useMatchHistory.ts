@@ -6,7 +6,7 @@ import {
 } from '@tramline/domain';
 import {useMemo} from 'react';
 import type {PageFooterProps} from '@/components/PageFooter/PageFooter';
-import {useGetMatchHistoryInfiniteQuery} from '@/data/endpoints/matches';
+import {useGetMatchHistoryInfiniteQuery, useGetRecentMatchesQuery} from '@/data/endpoints/matches';
 import {
   useAppDispatch,
   useAppSelector,
@@ -17,9 +17,11 @@ import {
 import {mergeQueue} from '@/data/match-queue/mergeQueue';
 import {selectOwnEntries} from '@/data/match-queue/selectors';
 import {syncMatchQueue} from '@/data/match-queue/syncMatchQueue';
+import {extendWindow} from '@/data/matchWindow';
 import {translate, translateError} from '@/i18n';
 import {useLoadNextPage} from './useLoadNextPage';
 import {useQueryState, type QueryState} from './useQueryState';
+import {useRefreshOnFocus} from './useRefreshOnFocus';
 
 export interface MatchHistory {
   matches: DisplayedMatch[];
@@ -41,6 +43,9 @@ export function useMatchHistory(filters: MatchFilters): MatchHistoryState {
   const isOnline = useIsOnline();
   const entries = useAppSelector(selectOwnEntries);
   const recentMatches = useOfflineData('getRecentMatches');
+  // The list shows cached matches below the fetched pages, so the two are refreshed together.
+  const recentQuery = useGetRecentMatchesQuery(undefined, {refetchOnMountOrArgChange: false});
+  useRefreshOnFocus(recentQuery);
   const query = useGetMatchHistoryInfiniteQuery(filters);
   const pages = query.currentData?.pages;
 
@@ -55,7 +60,9 @@ export function useMatchHistory(filters: MatchFilters): MatchHistoryState {
       isComplete: !pages[pages.length - 1]?.nextCursor,
     };
     const source =
-      fetched && (isOnline || fetched.items.length >= cached.items.length) ? fetched : cached;
+      fetched && (isOnline || fetched.items.length >= cached.items.length)
+        ? extendWindow(fetched, cached)
+        : cached;
 
     const {matches, countChange} = mergeQueue(source, entries, isListed);
     if (source.isComplete) {
@@ -87,6 +94,10 @@ export function useMatchHistory(filters: MatchFilters): MatchHistoryState {
     footer: history?.isComplete ? null : footer,
     loadNextPage: useLoadNextPage(query),
     refresh: () =>
-      Promise.all([dispatch(syncMatchQueue()), query.refetch({refetchCachedPages: false})]),
+      Promise.all([
+        dispatch(syncMatchQueue()),
+        recentQuery.refetch(),
+        query.refetch({refetchCachedPages: false}),
+      ]),
   };
 }
