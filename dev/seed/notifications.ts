@@ -4,7 +4,7 @@ import type {SeedPlayer} from './players';
 
 const UNREAD_COUNT = 2;
 
-/** The inbox is ordered by id, and each part of the seed goes through the year anew. */
+/** The inbox is ordered by `id`, and the seed does not insert rows in `created_at` order. */
 export async function renumberNotifications({database}: Context): Promise<void> {
   await database.query(
     `WITH deleted AS (DELETE FROM notifications RETURNING *)

@@ -14,7 +14,8 @@ import {DiscardSheet} from '../shared/DiscardSheet';
 import {OfflineBanner} from '../shared/OfflineBanner';
 import {useJoinGroupViewModel} from './useJoinGroupViewModel';
 
-function IntroCard(): ReactNode {
+/** About as tall as the `GroupCard` that replaces it, so that the focused field does not jump. */
+function CodePromptCard(): ReactNode {
   return (
     <CourtCard>
       <Row gap="md">
@@ -53,7 +54,7 @@ export function JoinGroupScene(): ReactNode {
         />
       }>
       <Column gap="lg">
-        {group ? <GroupCard group={group} /> : <IntroCard />}
+        {group ? <GroupCard group={group} /> : <CodePromptCard />}
         <TextField
           autoFocus={!isCodePrefilled}
           control={control}
