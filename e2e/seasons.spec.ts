@@ -2,7 +2,7 @@ import {expect, test, type Page} from '@playwright/test';
 import {
   createActiveSeason,
   createResultHelpers,
-  createTestClub,
+  createSeasonClub,
 } from '../dev/testing/seasonFixtures';
 import {getButton, getField, getText, signIn, tapButton, tapOption} from './support/app';
 import {dragPlayer, expectStandings, openGroupBarrage, openMyDivision} from './support/seasons';
@@ -16,7 +16,7 @@ async function submitSettings(page: Page, name: string) {
 
 /** Ends on the players step of a first season, with two divisions seeded by level. */
 async function openPlayersStep(page: Page) {
-  const club = await createTestClub(undefined, 2);
+  const club = await createSeasonClub(undefined, 2);
   await signIn(page, club.ana);
   await openGroupBarrage(page);
   await tapButton(page, 'New season');

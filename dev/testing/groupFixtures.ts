@@ -1,4 +1,4 @@
-import type {MemberPatch} from '@tramline/domain';
+import type {GroupPatch, MemberPatch, ProfilePatch} from '@tramline/domain';
 import {requireSuccess} from './apiClient';
 import {createTestUser, type TestUser} from './testUser';
 
@@ -14,6 +14,15 @@ export async function createTestGroup(admin: TestUser, members: TestUser[] = [],
     await joinTestGroup(group.id, admin, member);
   }
   return group;
+}
+
+/** Creates a user for each of `profiles`, in a new group whose admin is the first. */
+export async function createGroupWithPlayers(
+  profiles: ProfilePatch[],
+  server = {createUser: createTestUser},
+) {
+  const players = await Promise.all(profiles.map(profile => server.createUser(profile)));
+  return {players, group: await createTestGroup(players[0], players.slice(1))};
 }
 
 export function grantTestAccess(

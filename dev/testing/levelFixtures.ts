@@ -1,22 +1,18 @@
 import type {MatchInput} from '@tramline/domain';
 import {requireSuccess} from './apiClient';
-import {createTestGroup} from './groupFixtures';
+import {createGroupWithPlayers} from './groupFixtures';
 import {buildPlayers, confirmTestMatch, createTestMatch} from './matchFixtures';
 import {createTestUser, type TestUser} from './testUser';
 
 const PLAYER_NAMES = ['Ana Ribeiro', 'Tom Berg', 'Iris Chen', 'Leo Costa', 'Eva Lind', 'Yuki Mori'];
 
 /** A group with one member for each starting level: Ana (the admin), Tom, Iris, Leo, Eva and Yuki. */
-export async function createTestClub(
-  startingLevels: number[],
-  server = {createUser: createTestUser},
-) {
-  const players = await Promise.all(
-    startingLevels.map((startingLevel, index) =>
-      server.createUser({displayName: PLAYER_NAMES[index], startingLevel}),
-    ),
-  );
-  return {players, group: await createTestGroup(players[0], players.slice(1))};
+export function createTestClub(startingLevels: number[], server = {createUser: createTestUser}) {
+  const profiles = startingLevels.map((startingLevel, index) => ({
+    displayName: PLAYER_NAMES[index],
+    startingLevel,
+  }));
+  return createGroupWithPlayers(profiles, server);
 }
 
 export async function createClubWithoutConfirmation(

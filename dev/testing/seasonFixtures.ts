@@ -1,6 +1,6 @@
 import {isFixturePlayer, listSeasonFixtures, type Season} from '@tramline/domain';
 import {requireSuccess} from './apiClient';
-import {createTestGroup} from './groupFixtures';
+import {createGroupWithPlayers} from './groupFixtures';
 import {buildMatchRequest, buildPlayers, confirmTestMatch, createTestMatch} from './matchFixtures';
 import {createTestUser, type TestUser} from './testUser';
 
@@ -16,14 +16,13 @@ const PLAYER_NAMES = [
 ];
 
 /** Creates four players for each division, strongest first. The first, Ana, is the group's admin. */
-export async function createTestClub(server = {createUser: createTestUser}, divisionCount = 1) {
-  const players = await Promise.all(
-    PLAYER_NAMES.slice(0, divisionCount * 4).map((displayName, index) =>
-      server.createUser({displayName, startingLevel: (50 - index * 3) / 10}),
-    ),
-  );
+export async function createSeasonClub(server = {createUser: createTestUser}, divisionCount = 1) {
+  const profiles = PLAYER_NAMES.slice(0, divisionCount * 4).map((displayName, index) => ({
+    displayName,
+    startingLevel: (50 - index * 3) / 10,
+  }));
+  const {players, group} = await createGroupWithPlayers(profiles, server);
   const [ana, tom, marta, paulo, iris, leo, nina, eva] = players;
-  const group = await createTestGroup(ana, players.slice(1));
   const input = {
     name: 'Summer',
     startsOn: '2026-01-01',
@@ -71,13 +70,13 @@ export function createResultHelpers(season: Season) {
   return {findFixtureId, buildResultRequest, createPendingResult, createConfirmedResult};
 }
 
-export async function createDraftSeason(...clubArguments: Parameters<typeof createTestClub>) {
-  const club = await createTestClub(...clubArguments);
+export async function createDraftSeason(...clubArguments: Parameters<typeof createSeasonClub>) {
+  const club = await createSeasonClub(...clubArguments);
   const season = await requireSuccess(club.ana.post(club.seasonsPath, club.input));
   return {...club, season, path: `/seasons/${season.id}`};
 }
 
-export async function createActiveSeason(...clubArguments: Parameters<typeof createTestClub>) {
+export async function createActiveSeason(...clubArguments: Parameters<typeof createSeasonClub>) {
   const draft = await createDraftSeason(...clubArguments);
   const season = await requireSuccess(draft.ana.post(`${draft.path}/start`));
   const helpers = createResultHelpers(season);

@@ -1,6 +1,6 @@
 import {test, type Page} from '@playwright/test';
 import {TEST_LOGIN} from '../../dev/seed/logins';
-import {createActiveSeason, createTestClub} from '../../dev/testing/seasonFixtures';
+import {createActiveSeason, createSeasonClub} from '../../dev/testing/seasonFixtures';
 import {
   dismissSheet,
   failRequests,
@@ -95,7 +95,7 @@ test('between two seasons', async ({page}) => {
 });
 
 test('no season', async ({page}) => {
-  await signIn(page, (await createTestClub()).tom);
+  await signIn(page, (await createSeasonClub()).tom);
   await openGroupBarrage(page);
   await captureScreen(page, 'barrage-empty');
 });

@@ -1,6 +1,6 @@
 import {test, type Page} from '@playwright/test';
 import {createTestGroup} from '../../dev/testing/groupFixtures';
-import {createTestClub} from '../../dev/testing/seasonFixtures';
+import {createSeasonClub} from '../../dev/testing/seasonFixtures';
 import {createTestUser} from '../../dev/testing/testUser';
 import {dismissSheet, getButton, getField, matchPrefix, signIn, tapButton} from '../support/app';
 import {captureScreen} from '../support/screenshots';
@@ -16,7 +16,7 @@ async function submitSettings(page: Page) {
 }
 
 test('a first season', async ({page}) => {
-  const {ana, iris} = await createTestClub(undefined, 2);
+  const {ana, iris} = await createSeasonClub(undefined, 2);
   await signIn(page, ana);
   await openGroupBarrage(page);
   await captureScreen(page, 'barrage-empty-organiser');

@@ -1,7 +1,7 @@
 import {
   createActiveSeason,
   createDraftSeason,
-  createTestClub,
+  createSeasonClub,
 } from '../../../dev/testing/seasonFixtures';
 import {setUpTestServer} from '../../../dev/testing/testServer';
 
@@ -11,7 +11,7 @@ describe('POST /groups/:id/seasons', () => {
   let club;
 
   beforeAll(async () => {
-    club = await createTestClub(server);
+    club = await createSeasonClub(server);
   });
 
   function postSeason(overrides = {}) {
@@ -62,7 +62,7 @@ describe('POST /groups/:id/seasons', () => {
   });
 
   it('rejects the 51st draft of a group', async () => {
-    const {ana, input, seasonsPath} = await createTestClub(server);
+    const {ana, input, seasonsPath} = await createSeasonClub(server);
     await Promise.all(Array.from({length: 50}, () => ana.post(seasonsPath, input)));
 
     expect((await ana.post(seasonsPath, input)).body.error.code).toBe('draft_limit_reached');

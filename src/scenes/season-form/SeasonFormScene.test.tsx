@@ -1,5 +1,5 @@
 import {pressControl, renderSignedInApp, typeText} from '@dev/testing/renderApp';
-import {createDraftSeason, createTestClub} from '@dev/testing/seasonFixtures';
+import {createDraftSeason, createSeasonClub} from '@dev/testing/seasonFixtures';
 import {screen} from '@testing-library/react-native';
 import {NETWORK_FAILURE} from '@/services/apiTransport';
 
@@ -12,7 +12,7 @@ async function openBarrage(user) {
 }
 
 it('stores one season when the response to its creation is lost', async () => {
-  const {ana, seasonsPath} = await createTestClub();
+  const {ana, seasonsPath} = await createSeasonClub();
   const phone = await openBarrage(ana);
   await pressControl('New season');
   await typeText('Season name', 'Spring');
